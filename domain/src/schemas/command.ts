@@ -1,0 +1,51 @@
+import { mixed, number, string, type Schema } from 'yup';
+
+import type { SurveyCommand, SurveyCommandKind, SurveyCommandPayloads } from '../types/command';
+
+import { parseInput } from './parseInput';
+import {
+  commentSchema,
+  createObjectSchema,
+  createRangeSchema,
+  idSchema,
+  timestampSchema,
+} from './primitives';
+import { svgPathSchema } from './signature';
+import { surveyFieldsSchema } from './survey';
+
+const MAX_VERSION = 2 ** 31 - 1;
+
+const signaturePayloadSchema = createObjectSchema({ svgPath: svgPathSchema });
+const commentPayloadSchema = createObjectSchema({ comment: commentSchema });
+
+const PAYLOAD_SCHEMAS: { [Kind in SurveyCommandKind]: Schema<SurveyCommandPayloads[Kind]> } = {
+  'survey.save': surveyFieldsSchema,
+  'survey.delete': createObjectSchema({}),
+  'survey.submit': createObjectSchema({
+    svgPath: svgPathSchema,
+    signedCargoTonnes: number().nullable().defined(),
+    signedDisplacementTonnes: number(),
+  }),
+  'survey.forward': signaturePayloadSchema,
+  'survey.approve': signaturePayloadSchema,
+  'survey.return': commentPayloadSchema,
+  'survey.reject': commentPayloadSchema,
+};
+
+const envelopeSchema = createObjectSchema({
+  id: idSchema.required(),
+  kind: string()
+    .required()
+    .oneOf(Object.keys(PAYLOAD_SCHEMAS) as SurveyCommandKind[]),
+  surveyId: idSchema.required(),
+  version: createRangeSchema(0, MAX_VERSION).integer().required(),
+  createdAt: timestampSchema.required(),
+  payload: mixed().required(),
+});
+
+/** Returns `input` as a normalized command, or throws `invalid_request`. */
+export function parseSurveyCommand(input: unknown): SurveyCommand {
+  const envelope = parseInput(envelopeSchema, input);
+  const payload = parseInput<unknown>(PAYLOAD_SCHEMAS[envelope.kind], envelope.payload);
+  return { ...envelope, payload } as SurveyCommand;
+}

@@ -1,0 +1,29 @@
+import type { Role } from '../types/organization';
+import type { Survey } from '../types/survey';
+
+/** The members in `memberIds`, and every member whose `role` and `clientId` both match. */
+export interface NotificationAudience {
+  role: Role | null;
+  clientId: string | null;
+  memberIds: string[];
+}
+
+/** Returns who is notified that `survey` reached its status. The caller excludes the actor. */
+export function getNotificationAudience(survey: Survey): NotificationAudience {
+  const emptyAudience: NotificationAudience = { role: null, clientId: null, memberIds: [] };
+  switch (survey.status) {
+    case 'draft':
+      return emptyAudience;
+    case 'submitted':
+      return { ...emptyAudience, role: 'broker' };
+    case 'forwarded':
+      return { ...emptyAudience, role: 'client', clientId: survey.clientId };
+    case 'returned':
+    case 'approved':
+    case 'rejected':
+      return {
+        ...emptyAudience,
+        memberIds: [survey.surveyorId, survey.brokerId].filter((id) => id !== null),
+      };
+  }
+}
