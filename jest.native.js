@@ -1,0 +1,41 @@
+const path = require('node:path');
+
+const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
+
+// Prefixes of the packages that ship Flow, JSX or ES modules, which Jest cannot load untransformed.
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@sentry/react-native',
+  '@gluestack-ui',
+  'nativewind',
+  'uqr',
+];
+
+/** Returns the settings of a Jest project that renders the app on `platform`: ios or android. */
+function createNativeConfig(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, babelOptions] = preset.transform[SOURCE_FILE_PATTERN];
+  const configFile = path.join(__dirname, 'mobile/babel.config.js');
+  return {
+    preset: `jest-expo/${platform}`,
+    transform: {
+      [SOURCE_FILE_PATTERN]: [transformer, { ...babelOptions, configFile }],
+      // Only Metro compiles the Tailwind style sheet.
+      '\\.css$': 'jest-expo/src/preset/assetFileTransformer.js',
+    },
+    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+    // Metro loads this entry's source. Its CommonJS build lacks the worklets and logs an error.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    setupFiles: [path.join(__dirname, 'mobile/jestSetup.js')],
+  };
+}
+
+module.exports = { createNativeConfig };
