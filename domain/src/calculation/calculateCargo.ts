@@ -1,16 +1,10 @@
 import { DomainError } from '../errors';
 import { roundFraction, subtractFractions, toFraction } from '../numbers/decimal';
 import type { Calculation, SurveyWarning } from '../types/calculation';
-import type { DisplacementTable } from '../types/organization';
-import type { Readings } from '../types/readings';
 import type { SurveyFields, SurveyReferences } from '../types/survey';
 
 import { resolveCalculationInput } from './calculationInput';
-import {
-  calculateDisplacement,
-  INTERMEDIATE_DECIMAL_COUNT,
-  type Displacement,
-} from './displacement';
+import { calculateDisplacement, INTERMEDIATE_DECIMAL_COUNT } from './displacement';
 import { calculateMeanDraft, hasAllDrafts, resolveDimensions } from './drafts';
 import { pickReadings } from './lightSurvey';
 import { sumTankTonnes } from './tanks';
@@ -29,29 +23,10 @@ export interface CargoResult {
   error: DomainError | null;
 }
 
-function requireDisplacement(
-  readings: Readings,
-  table: DisplacementTable,
-  { isLinkedSurvey }: { isLinkedSurvey: boolean },
-): Displacement {
-  const displacement = calculateDisplacement(readings, table);
-  if (displacement) return displacement;
-
-  const meanDraft = calculateMeanDraft(readings);
-  const minDraft = table.rows.at(0)?.draftM ?? 0;
-  const maxDraft = table.rows.at(-1)?.draftM ?? 0;
-  const parameter = isLinkedSurvey ? 'linked survey meanDraft' : 'meanDraft';
-  throw new DomainError(
-    'draft_outside_table_range',
-    `${parameter} ${meanDraft} is outside the table range ${minDraft} to ${maxDraft}`,
-    { tableRange: { meanDraft, minDraft, maxDraft, isLinkedSurvey } },
-  );
-}
-
 function buildCalculation(fields: SurveyFields, references: SurveyReferences): Calculation {
   const { readings, table, lightSurvey } = resolveCalculationInput(fields, references);
-  const current = requireDisplacement(readings, table, { isLinkedSurvey: false });
-  const light = lightSurvey && requireDisplacement(lightSurvey, table, { isLinkedSurvey: true });
+  const current = calculateDisplacement(readings, table, { isLinkedSurvey: false });
+  const light = lightSurvey && calculateDisplacement(lightSurvey, table, { isLinkedSurvey: true });
 
   const difference = light
     ? subtractFractions(current.exactTonnes, light.exactTonnes)

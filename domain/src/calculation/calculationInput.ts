@@ -3,7 +3,8 @@ import type { Barge, DisplacementTable } from '../types/organization';
 import { DRAFT_FIELDS, type Drafts, type Readings } from '../types/readings';
 import type { Survey, SurveyFields, SurveyReferences } from '../types/survey';
 
-import { hasAllDrafts } from './drafts';
+import { requireEnclosingRows } from './displacement';
+import { calculateMeanDraft, hasAllDrafts } from './drafts';
 import { findLinkFault } from './lightSurvey';
 import { hasAllTankWeights } from './tanks';
 
@@ -75,6 +76,10 @@ export function resolveCalculationInput(
     throw createIncompleteSurveyError(getMissingFields(fields, barge));
   }
   assertDraftsWithinDepth(fields, getMaxDraft(barge.depth, fields.depthM));
+  // An error in the survey's own readings takes precedence over one in its link.
+  requireEnclosingRows(barge.displacementTable, calculateMeanDraft(fields), {
+    isLinkedSurvey: false,
+  });
   return {
     readings: fields,
     table: barge.displacementTable,

@@ -1,3 +1,4 @@
+import { DomainError } from '../errors';
 import { roundDecimal, roundFraction, toDecimal, type Fraction } from '../numbers/decimal';
 import type { DisplacementCalculation } from '../types/calculation';
 import type { DisplacementRow, DisplacementTable } from '../types/organization';
@@ -11,39 +12,55 @@ const CENTIMETRES_PER_METRE = 100;
 
 export const INTERMEDIATE_DECIMAL_COUNT = 3;
 
-export interface Displacement {
+interface LookupOptions {
+  isLinkedSurvey: boolean;
+}
+
+interface Displacement {
   exactTonnes: Fraction;
   steps: DisplacementCalculation;
 }
 
-/** Returns the two adjacent `rows` that enclose `draftM`, or null if it is outside their range. */
-function findEnclosingRows(
-  rows: DisplacementRow[],
-  draftM: number,
-): [DisplacementRow, DisplacementRow] | null {
-  const upperIndex = rows.findIndex((row, index) => index > 0 && row.draftM >= draftM);
+/** Returns the two adjacent rows that enclose `meanDraft`, or throws `draft_outside_table_range`. */
+export function requireEnclosingRows(
+  { rows }: DisplacementTable,
+  meanDraft: number,
+  { isLinkedSurvey }: LookupOptions,
+): [DisplacementRow, DisplacementRow] {
+  const upperIndex = rows.findIndex((row, index) => index > 0 && row.draftM >= meanDraft);
   const lowerRow = rows[upperIndex - 1];
   const upperRow = rows[upperIndex];
-  return lowerRow && upperRow && lowerRow.draftM <= draftM ? [lowerRow, upperRow] : null;
+  if (lowerRow && upperRow && lowerRow.draftM <= meanDraft) return [lowerRow, upperRow];
+
+  const minDraft = rows.at(0)?.draftM ?? 0;
+  const maxDraft = rows.at(-1)?.draftM ?? 0;
+  const parameter = isLinkedSurvey ? 'linked survey meanDraft' : 'meanDraft';
+  throw new DomainError(
+    'draft_outside_table_range',
+    `${parameter} ${meanDraft} is outside the table range ${minDraft} to ${maxDraft}`,
+    { tableRange: { meanDraft, minDraft, maxDraft, isLinkedSurvey } },
+  );
 }
 
-/** Returns the displacement for `readings`, or null if their mean draft is outside `table`. */
+/** Returns the slope from `lowerRow` to `upperRow`, whose drafts must differ. */
+export function calculateTonnesPerCm(lowerRow: DisplacementRow, upperRow: DisplacementRow): number {
+  const slope = {
+    numerator: toDecimal(upperRow.tonnes).minus(lowerRow.tonnes),
+    denominator: toDecimal(upperRow.draftM).minus(lowerRow.draftM).times(CENTIMETRES_PER_METRE),
+  };
+  return roundFraction(slope, INTERMEDIATE_DECIMAL_COUNT);
+}
+
 export function calculateDisplacement(
   readings: Readings,
   table: DisplacementTable,
-): Displacement | null {
+  options: LookupOptions,
+): Displacement {
   const meanDraft = calculateMeanDraft(readings);
-  const enclosingRows = findEnclosingRows(table.rows, meanDraft);
-  if (!enclosingRows) return null;
-
-  const [lowerRow, upperRow] = enclosingRows;
+  const [lowerRow, upperRow] = requireEnclosingRows(table, meanDraft, options);
   const draftStep = toDecimal(upperRow.draftM).minus(lowerRow.draftM);
   const tonnesStep = toDecimal(upperRow.tonnes).minus(lowerRow.tonnes);
   const draftOffset = toDecimal(meanDraft).minus(lowerRow.draftM);
-  const tonnesPerCm = {
-    numerator: tonnesStep,
-    denominator: draftStep.times(CENTIMETRES_PER_METRE),
-  };
   const tableTonnes = {
     numerator: draftStep.times(lowerRow.tonnes).plus(tonnesStep.times(draftOffset)),
     denominator: draftStep,
@@ -65,7 +82,7 @@ export function calculateDisplacement(
       meanDraft,
       lowerRow,
       upperRow,
-      tonnesPerCm: roundFraction(tonnesPerCm, INTERMEDIATE_DECIMAL_COUNT),
+      tonnesPerCm: calculateTonnesPerCm(lowerRow, upperRow),
       tableTonnes: roundFraction(tableTonnes, INTERMEDIATE_DECIMAL_COUNT),
       waterDensity,
       isWaterDensityAssumed: readings.waterDensity === null,

@@ -8,7 +8,7 @@ const MAX_PERCENT_DECIMAL_COUNT = 10;
 
 export interface TonnesDifference {
   differenceTonnes: number;
-  /** Relative to the reference; null if the reference is 0. */
+  /** Relative to the reference; null if the reference is 0 or the quotient overflows. */
   percent: number | null;
   exceedsTolerance: boolean;
 }
@@ -20,9 +20,10 @@ export function calculateTonnesDifference(
 ): TonnesDifference {
   const difference = toDecimal(tonnes).minus(referenceTonnes);
   const scaledDifference = difference.times(100);
+  const percent = referenceTonnes === 0 ? null : scaledDifference.div(referenceTonnes).toNumber();
   return {
     differenceTonnes: difference.toNumber(),
-    percent: referenceTonnes === 0 ? null : scaledDifference.div(referenceTonnes).toNumber(),
+    percent: Number.isFinite(percent) ? percent : null,
     exceedsTolerance: scaledDifference
       .abs()
       .gt(toDecimal(referenceTonnes).times(DIFFERENCE_TOLERANCE_PERCENT)),

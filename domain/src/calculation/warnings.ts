@@ -59,9 +59,16 @@ function getDeclaredTonnesWarnings(
   return exceedsTolerance ? [{ code: 'declared_tonnes_differ', ...difference }] : [];
 }
 
+/** Each of `otherTanks` matches once, because two tanks of one survey can have the same name. */
 function getUnmatchedTankNames(tanks: TankSounding[], otherTanks: TankSounding[]): string[] {
-  const otherKeys = new Set(otherTanks.map(getTankKey));
-  return tanks.filter((tank) => !otherKeys.has(getTankKey(tank))).map((tank) => tank.tankName);
+  const remainingKeys = otherTanks.map(getTankKey);
+  const tankNames: string[] = [];
+  for (const tank of tanks) {
+    const matchIndex = remainingKeys.indexOf(getTankKey(tank));
+    if (matchIndex === -1) tankNames.push(tank.tankName);
+    else remainingKeys.splice(matchIndex, 1);
+  }
+  return tankNames;
 }
 
 function getLightSurveyWarnings(
