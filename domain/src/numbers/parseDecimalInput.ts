@@ -8,7 +8,7 @@ interface DecimalInputOptions {
   allowsGrouping?: boolean;
 }
 
-const UNGROUPED_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
+const UNGROUPED_PATTERN = /^-?(\d+([.,]\d*)?|[.,]\d+)$/;
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
 const GROUPED_FORMATS = [
   { pattern: /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/, groupSeparator: /,/g },
@@ -18,6 +18,10 @@ const GROUPED_FORMATS = [
 
 function parseUngrouped(text: string): number {
   return Number(text.replace(',', '.'));
+}
+
+function toDecimalInput(value: number): DecimalInput {
+  return Number.isFinite(value) ? { status: 'valid', value } : { status: 'invalid' };
 }
 
 /** Parses typed `text` with a decimal comma or point. Blank text is valid, with a null value. */
@@ -35,9 +39,9 @@ export function parseDecimalInput(
       groupedValue: Number(trimmed.replace(',', '')),
     };
   }
-  if (UNGROUPED_PATTERN.test(trimmed)) return { status: 'valid', value: parseUngrouped(trimmed) };
+  if (UNGROUPED_PATTERN.test(trimmed)) return toDecimalInput(parseUngrouped(trimmed));
 
   const format = GROUPED_FORMATS.find(({ pattern }) => pattern.test(trimmed));
   if (!allowsGrouping || !format) return { status: 'invalid' };
-  return { status: 'valid', value: parseUngrouped(trimmed.replace(format.groupSeparator, '')) };
+  return toDecimalInput(parseUngrouped(trimmed.replace(format.groupSeparator, '')));
 }
