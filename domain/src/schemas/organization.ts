@@ -1,4 +1,4 @@
-import { array, string, type TestContext, type ValidationError } from 'yup';
+import { string } from 'yup';
 
 import { LIMITS } from '../limits';
 import { ROLES, SEND_BACK_MODES } from '../types/organization';
@@ -10,31 +10,9 @@ import {
   idSchema,
   lengthSchema,
   nameSchema,
-  tonnesSchema,
   waterDensitySchema,
 } from './primitives';
-
-export const MIN_TABLE_ROW_COUNT = 2;
-
-const TABLE_COLUMNS = ['draftM', 'tonnes'] as const;
-
-// yup runs an array's tests before it validates the items, so a row can be any JSON value.
-type UnvalidatedRow = { draftM?: unknown; tonnes?: unknown } | null;
-
-function testRisingRows(rows: UnvalidatedRow[], context: TestContext): true | ValidationError {
-  for (const [index, row] of rows.entries()) {
-    for (const column of TABLE_COLUMNS) {
-      const value = row?.[column];
-      const previous = rows[index - 1]?.[column];
-      if (typeof value === 'number' && typeof previous === 'number' && value <= previous) {
-        return context.createError({
-          message: `rows[${index}].${column} ${value} must exceed the previous row's ${previous}`,
-        });
-      }
-    }
-  }
-  return true;
-}
+import { tableRowsSchema } from './tableRows';
 
 /** The body of `PUT /organization`: only the fields to change. */
 export const organizationChangesSchema = createObjectSchema({
@@ -55,13 +33,7 @@ export const bargeFieldsSchema = createObjectSchema({
 });
 
 export const displacementTableSchema = createObjectSchema({
-  rows: array(
-    createObjectSchema({ draftM: lengthSchema.required(), tonnes: tonnesSchema.required() }),
-  )
-    .required()
-    .min(MIN_TABLE_ROW_COUNT)
-    .max(LIMITS.tableRowCount)
-    .test('risingRows', testRisingRows),
+  rows: tableRowsSchema,
   tableDensity: waterDensitySchema.default(1),
 });
 
