@@ -15,6 +15,14 @@ import { surveyFieldsSchema } from './survey';
 
 const MAX_VERSION = 2 ** 31 - 1;
 
+// Not a range: a negative or otherwise wrong figure is refused by the rule that names its cause.
+const signedTonnesSchema = number().test({
+  name: 'finite',
+  message: '${path} must be finite',
+  skipAbsent: true,
+  test: Number.isFinite,
+});
+
 const signaturePayloadSchema = createObjectSchema({ svgPath: svgPathSchema });
 const commentPayloadSchema = createObjectSchema({ comment: commentSchema });
 
@@ -23,8 +31,8 @@ const PAYLOAD_SCHEMAS: { [Kind in SurveyCommandKind]: Schema<SurveyCommandPayloa
   'survey.delete': createObjectSchema({}),
   'survey.submit': createObjectSchema({
     svgPath: svgPathSchema,
-    signedCargoTonnes: number().nullable().defined(),
-    signedDisplacementTonnes: number(),
+    signedCargoTonnes: signedTonnesSchema.nullable().defined(),
+    signedDisplacementTonnes: signedTonnesSchema,
   }),
   'survey.forward': signaturePayloadSchema,
   'survey.approve': signaturePayloadSchema,
@@ -46,6 +54,6 @@ const envelopeSchema = createObjectSchema({
 /** Returns `input` as a normalized command, or throws `invalid_request`. */
 export function parseSurveyCommand(input: unknown): SurveyCommand {
   const envelope = parseInput(envelopeSchema, input);
-  const payload = parseInput<unknown>(PAYLOAD_SCHEMAS[envelope.kind], envelope.payload);
+  const payload = parseInput<unknown>(PAYLOAD_SCHEMAS[envelope.kind], envelope.payload, 'payload');
   return { ...envelope, payload } as SurveyCommand;
 }

@@ -23,19 +23,30 @@ const MAX_EMAIL_LENGTH = 254;
 // PostgreSQL stores neither NUL nor an unpaired surrogate. The `u` flag skips surrogate pairs.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 
-function isCalendarDate(text: string): boolean {
-  const date = new Date(`${text}T00:00:00Z`);
+function hasSupportedYear(date: Date): boolean {
   const year = date.getUTCFullYear();
-  return (
-    DATE_PATTERN.test(text) &&
-    year >= LIMITS.minYear &&
-    year <= LIMITS.maxYear &&
-    date.toISOString().startsWith(text)
-  );
+  return year >= LIMITS.minYear && year <= LIMITS.maxYear;
+}
+
+function isCalendarDate(text: string): boolean {
+  if (!DATE_PATTERN.test(text)) return false;
+  const date = new Date(`${text}T00:00:00Z`);
+  return hasSupportedYear(date) && date.toISOString().startsWith(text);
 }
 
 function isTimestamp(text: string): boolean {
-  return isCalendarDate(text.slice(0, DATE_LENGTH)) && TIME_PATTERN.test(text.slice(DATE_LENGTH));
+  return (
+    isCalendarDate(text.slice(0, DATE_LENGTH)) &&
+    TIME_PATTERN.test(text.slice(DATE_LENGTH)) &&
+    // The stored UTC form is sent again with the next save, so it must be valid too.
+    hasSupportedYear(new Date(text))
+  );
+}
+
+/** Counts code points, each of which is one or two UTF-16 code units. */
+function fitsCharacterLimit(text: string, maxLength: number): boolean {
+  if (text.length <= maxLength) return true;
+  return text.length <= 2 * maxLength && Array.from(text).length <= maxLength;
 }
 
 /** Adapts `isValid` to a yup test that leaves absent values to `required` and `nullable`. */
@@ -52,10 +63,11 @@ export function transformText(convert: (text: string) => string): (value: unknow
 export function createObjectSchema<Shape extends ObjectShape>(
   shape: Shape,
 ): ReturnType<ReturnType<typeof object<object, Shape>>['required']> {
+  const keys = Object.keys(shape);
   // yup's `stripUnknown` throws a TypeError on keys of Object.prototype, such as `constructor`.
   return object<object, Shape>(shape)
-    .transform((value: object) =>
-      Object.fromEntries(Object.entries(value).filter(([key]) => Object.hasOwn(shape, key))),
+    .transform((value: Record<string, unknown>) =>
+      Object.fromEntries(keys.filter((key) => key in value).map((key) => [key, value[key]])),
     )
     .required();
 }
@@ -66,7 +78,7 @@ export function createTextSchema(maxLength: number): StringSchema {
       name: 'maxLength',
       params: { maxLength },
       message: '${path} must have at most ${maxLength} characters',
-      test: testText((text) => text.length <= maxLength || Array.from(text).length <= maxLength),
+      test: testText((text) => fitsCharacterLimit(text, maxLength)),
     })
     .test(
       'storable',

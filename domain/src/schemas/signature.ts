@@ -22,7 +22,11 @@ function parsePoints(text: string): [number, number][] | null {
   ]);
 }
 
-/** Returns whether `svgPath` has only move and line commands, and a line of non-zero length. */
+function isInViewBox({ x, y }: { x: number; y: number }): boolean {
+  return x >= 0 && x <= SIGNATURE_VIEW_BOX.width && y >= 0 && y <= SIGNATURE_VIEW_BOX.height;
+}
+
+/** Returns whether `svgPath` has only move and line commands, and at least one visible line. */
 function isDrawnPath(svgPath: string): boolean {
   if (!PATH_START_PATTERN.test(svgPath)) return false;
 
@@ -37,7 +41,8 @@ function isDrawnPath(svgPath: string): boolean {
       const next = isRelative ? { x: position.x + x, y: position.y + y } : { x, y };
       // Every pair after the first of a move command is an implicit line command.
       const isLine = command.toUpperCase() === 'L' || index > 0;
-      hasLine ||= isLine && (next.x !== position.x || next.y !== position.y);
+      const hasLength = next.x !== position.x || next.y !== position.y;
+      hasLine ||= isLine && hasLength && (isInViewBox(position) || isInViewBox(next));
       position = next;
     }
   }
@@ -49,6 +54,6 @@ export const svgPathSchema = string()
   .max(LIMITS.svgPathLength)
   .test(
     'drawnPath',
-    '${path} must be move and line commands that draw a line',
+    '${path} must be move and line commands that draw a line in the view box',
     testText(isDrawnPath),
   );

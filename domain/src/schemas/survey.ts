@@ -16,6 +16,10 @@ import {
   waterDensitySchema,
 } from './primitives';
 
+// The photo limit is a rule with its own code, `photo_limit_exceeded`. This larger bound only
+// keeps the schema from validating each item of an arbitrarily long array.
+const MAX_VALIDATED_PHOTO_COUNT = 10 * LIMITS.photoCount;
+
 const optionalIdSchema = idSchema.nullable().default(null);
 const optionalLengthSchema = lengthSchema.nullable().default(null);
 const optionalTonnesSchema = tonnesSchema.nullable().default(null);
@@ -70,6 +74,8 @@ export const surveyFieldsSchema = createObjectSchema({
   declaredTonnes: optionalTonnesSchema,
   remarks: createTextSchema(LIMITS.commentLength).nullable().default(null),
   tanks: array(tankSchema).required().max(LIMITS.tankCount).test(uniqueIdsTest),
-  // The photo count is a rule with its own code, `photo_limit_exceeded`.
-  photos: array(photoSchema).required().test(uniqueIdsTest),
+  photos: array(photoSchema)
+    .required()
+    .max(MAX_VALIDATED_PHOTO_COUNT, `\${path} must have at most ${LIMITS.photoCount} items`)
+    .test(uniqueIdsTest),
 });
