@@ -40,6 +40,8 @@ export type LinkFault = 'missing' | 'not_light' | 'other_barge' | 'not_submitted
 
 /** The values that the app needs to describe an error in the user's words. */
 export interface ErrorDetails {
+  /** `invalid_credentials`: the password is right, but every membership was removed. */
+  hasNoMembership?: boolean;
   /** `incomplete_survey` */
   missingFields?: RequiredField[];
   /** `draft_exceeds_depth` */
