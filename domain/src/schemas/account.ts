@@ -1,9 +1,10 @@
-import { string } from 'yup';
+import { boolean } from 'yup';
 
 import {
   createObjectSchema,
   createTextSchema,
   emailSchema,
+  idSchema,
   nameSchema,
   testText,
 } from './primitives';
@@ -12,6 +13,11 @@ export const MIN_PASSWORD_LENGTH = 10;
 
 // bcrypt ignores every byte after these.
 const MAX_PASSWORD_BYTES = 72;
+
+const MAX_CREDENTIAL_LENGTH = 4_096;
+
+/** An existing password or a token. Only a comparison with the stored value decides its validity. */
+const credentialSchema = createTextSchema(MAX_CREDENTIAL_LENGTH).required();
 
 export function fitsPasswordByteLimit(password: string): boolean {
   return new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES;
@@ -41,6 +47,33 @@ export const signUpSchema = createObjectSchema({
 
 export const signInSchema = createObjectSchema({
   email: emailSchema,
-  password: string().required(),
+  password: credentialSchema,
   invitationCode: nameSchema.optional(),
 });
+
+export const refreshTokenSchema = createObjectSchema({ refreshToken: credentialSchema });
+
+export const passwordResetRequestSchema = createObjectSchema({ email: emailSchema });
+
+export const passwordResetConfirmationSchema = createObjectSchema({
+  email: emailSchema,
+  code: nameSchema,
+  password: newPasswordSchema,
+});
+
+export const accountNameSchema = createObjectSchema({ name: nameSchema });
+
+export const passwordChangeSchema = createObjectSchema({
+  currentPassword: credentialSchema,
+  newPassword: newPasswordSchema,
+});
+
+export const accountDeletionSchema = createObjectSchema({ password: credentialSchema });
+
+export const newMembershipSchema = createObjectSchema({ invitationCode: nameSchema });
+
+export const membershipSwitchSchema = createObjectSchema({ memberId: idSchema.required() });
+
+export const preferencesSchema = createObjectSchema({ emailNotifications: boolean().required() });
+
+export const pushTokenSchema = createObjectSchema({ pushToken: credentialSchema.nullable() });
