@@ -1,7 +1,7 @@
 import { toDecimal, type Decimal } from '../numbers/decimal';
 import type { TankSounding } from '../types/readings';
 
-const DEFAULT_LIQUID_DENSITY = 1;
+export const DEFAULT_LIQUID_DENSITY = 1;
 
 /** Returns the exact weight of `tank`, or null unless it has exactly one of weight and volume. */
 export function calculateTankTonnes(tank: TankSounding): Decimal | null {
