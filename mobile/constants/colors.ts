@@ -19,6 +19,7 @@ export const COLORS = {
   surface: '#ffffff',
   outline: '#7f8c99',
   backdrop: '#2c3e5080',
+  shadow: '#2c3e5024',
 } as const;
 
 export type ColorName = keyof typeof COLORS;
