@@ -1,0 +1,78 @@
+import {
+  applySurveyCommand,
+  parseSurveyCommand,
+  type Survey,
+  type SurveyCommandKind,
+  type SurveyCommandPayloads,
+} from '@bargemark/domain';
+
+import type { SqlReader, Transaction } from '../../core/database/database';
+import {
+  deleteOutboxItems,
+  hasLaterReference,
+  listRecordChanges,
+} from '../../core/database/outbox';
+import type { OutboxItem, SurveyChange } from '../../core/database/outboxTypes';
+import { findRecord } from '../../core/database/records';
+import type { SyncContext } from '../memberContext';
+import { getMembership, getSendBackMode } from '../organization/membership';
+import { reconcilePhotoUploads } from '../sync/photoUploads';
+import { createEnvelope, queueChange } from '../sync/queueChange';
+
+import { getSurveyReferences, type ReferenceIds } from './surveyQueries';
+
+export type SurveyAction = {
+  [Kind in SurveyCommandKind]: { kind: Kind; payload: SurveyCommandPayloads[Kind] };
+}[SurveyCommandKind];
+
+const NO_REFERENCE_IDS: ReferenceIds = { clientId: null, bargeId: null, linkedSurveyId: null };
+
+/** Returns the queued save of `surveyId` that a new save may replace, or null if there is none. */
+async function findReplaceableSave(
+  reader: SqlReader,
+  surveyId: string,
+): Promise<OutboxItem<SurveyChange> | null> {
+  const lastChange = (await listRecordChanges(reader, 'survey', surveyId)).at(-1);
+  if (lastChange?.kind !== 'survey.save' || lastChange.attempts > 0) return null;
+  // The replacement goes to the end of the queue, where a survey that links here would overtake it.
+  return (await hasLaterReference(reader, lastChange)) ? null : lastChange;
+}
+
+/** Applies `action` to the stored survey, queues it, and returns the survey's next state. */
+export async function queueSurveyCommand(
+  transaction: Transaction,
+  context: SyncContext,
+  surveyId: string,
+  action: SurveyAction,
+): Promise<Survey | null> {
+  const storedSurvey = await findRecord(transaction, 'survey', surveyId);
+  const replacedSave =
+    action.kind === 'survey.save' ? await findReplaceableSave(transaction, surveyId) : null;
+  const version = replacedSave?.version ?? storedSurvey?.version ?? 0;
+
+  const referenceIds =
+    action.kind === 'survey.save' ? action.payload : (storedSurvey ?? NO_REFERENCE_IDS);
+  const envelope = createEnvelope(context, [
+    referenceIds.clientId,
+    referenceIds.bargeId,
+    referenceIds.linkedSurveyId,
+  ]);
+  const command = parseSurveyCommand({ ...envelope, ...action, surveyId, version });
+
+  const membership = await getMembership(transaction, context.memberId);
+  const survey = applySurveyCommand(storedSurvey && { ...storedSurvey, version }, command, {
+    actor: membership.member,
+    sendBackMode: getSendBackMode(membership),
+    references: await getSurveyReferences(transaction, surveyId, referenceIds),
+    now: command.createdAt,
+  });
+
+  if (replacedSave) await deleteOutboxItems(transaction, [replacedSave]);
+  await queueChange<SurveyChange>(
+    transaction,
+    { ...envelope, ...command, entity: 'survey', recordId: surveyId },
+    survey,
+  );
+  await reconcilePhotoUploads(transaction, context, surveyId);
+  return survey;
+}
