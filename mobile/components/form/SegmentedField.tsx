@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { SegmentedButtons } from 'react-native-paper';
+
+import { COLORS } from '../../constants/colors';
+import { CONTROL_RADIUS } from '../../constants/theme';
+
+import type { Option } from './OptionPicker';
+
+// Paper multiplies `roundness` by 5, and its 38 dp segments grow only with their label.
+const SEGMENT_THEME = { roundness: CONTROL_RADIUS / 5 };
+const LABEL_STYLE = { paddingVertical: 5 };
+const GROUP_STYLE = { backgroundColor: COLORS.surface, borderRadius: CONTROL_RADIUS };
+
+interface SegmentedFieldProps<Value extends string> {
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedField<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedFieldProps<Value>): ReactElement {
+  return (
+    <SegmentedButtons<Value>
+      buttons={options.map((option) => ({
+        ...option,
+        labelStyle: LABEL_STYLE,
+        labelMaxFontSizeMultiplier: 1.4,
+      }))}
+      theme={SEGMENT_THEME}
+      style={GROUP_STYLE}
+      value={value}
+      onValueChange={onChange}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card, TouchableRipple } from 'react-native-paper';
+
+import { COLORS } from '../../constants/colors';
+import { CARD_RADIUS } from '../../constants/theme';
+
+export const CARD_STYLE = {
+  backgroundColor: COLORS.surface,
+  borderRadius: CARD_RADIUS,
+  boxShadow: `0 1px 3px ${COLORS.shadow}`,
+};
+
+interface ContentCardProps {
+  children: ReactNode;
+  /** Replaces the content's padding and layout. */
+  contentClassName?: string;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+}
+
+export function ContentCard({
+  children,
+  contentClassName = 'gap-3 p-4',
+  onPress,
+  accessibilityLabel,
+}: ContentCardProps): ReactElement {
+  const content = <View className={contentClassName}>{children}</View>;
+  return (
+    <Card mode="contained" style={CARD_STYLE}>
+      {onPress ? (
+        <TouchableRipple
+          borderless
+          accessibilityRole="button"
+          accessibilityLabel={accessibilityLabel}
+          style={{ borderRadius: CARD_RADIUS }}
+          onPress={() => onPress()}
+        >
+          {content}
+        </TouchableRipple>
+      ) : (
+        content
+      )}
+    </Card>
+  );
+}
