@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+
+import { Screen } from '../../components/layout/Screen';
+import { StepUnavailable } from '../../components/survey/StepUnavailable';
+import { SurveyPlaceholder } from '../../components/survey/SurveyPlaceholder';
+import { ROLE_LABELS } from '../../constants/labels';
+import { useAvailableCommands } from '../../hooks/useAvailableCommands';
+import { useMember } from '../../hooks/useServices';
+import { useSurveyDetails } from '../../hooks/useSurveyDetails';
+import type { StackScreenProps } from '../../navigation/routes';
+import type { SurveyDetails } from '../../services/surveys/surveyDetails';
+import { formatSurveyName } from '../../utils/formatSurvey';
+
+import { SigningForm } from './components/SigningForm';
+
+interface SignatureContentProps {
+  initialDetails: SurveyDetails;
+  refusedTonnes?: number;
+}
+
+function SignatureContent({ initialDetails, refusedTonnes }: SignatureContentProps): ReactElement {
+  // A sync must not replace the figure under the signer's finger.
+  const [{ survey, result }] = useState(initialDetails);
+  const { signedKind } = useAvailableCommands(survey);
+  const { role } = useMember();
+  return (
+    <Screen
+      title={`Sign as ${ROLE_LABELS[role].toLowerCase()}`}
+      subtitle={formatSurveyName(survey)}
+    >
+      {signedKind && result.calculation && !result.error ? (
+        <SigningForm
+          kind={signedKind}
+          survey={survey}
+          calculation={result.calculation}
+          refusedTonnes={refusedTonnes}
+        />
+      ) : (
+        <StepUnavailable />
+      )}
+    </Screen>
+  );
+}
+
+export function SignatureScreen({ route }: StackScreenProps<'Signature'>): ReactElement {
+  const query = useSurveyDetails(route.params.surveyId);
+  if (!query.data) return <SurveyPlaceholder query={query} />;
+  return (
+    <SignatureContent initialDetails={query.data} refusedTonnes={route.params.refusedTonnes} />
+  );
+}
