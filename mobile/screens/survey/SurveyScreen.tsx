@@ -1,0 +1,29 @@
+import { canEditSurvey } from '@bargemark/domain';
+import type { ReactElement } from 'react';
+
+import { SurveyPlaceholder } from '../../components/survey/SurveyPlaceholder';
+import { useMember } from '../../hooks/useServices';
+import { useSurveyDetails } from '../../hooks/useSurveyDetails';
+import type { StackScreenProps } from '../../navigation/routes';
+import { SurveyEditor } from '../surveyEditor/SurveyEditor';
+import { SurveyReview } from '../surveyReview/SurveyReview';
+
+/** Shows the editor while the member can edit the survey, and the review otherwise. */
+export function SurveyScreen({ route }: StackScreenProps<'Survey'>): ReactElement {
+  const { surveyId, initialFields } = route.params;
+  const member = useMember();
+  const query = useSurveyDetails(surveyId);
+  const details = query.data;
+
+  if (details && !canEditSurvey(member, details.survey)) return <SurveyReview details={details} />;
+
+  const fields = details?.survey ?? initialFields;
+  if (details === undefined || !fields) return <SurveyPlaceholder query={query} />;
+  return (
+    <SurveyEditor
+      surveyId={surveyId}
+      storedSurvey={details?.survey ?? null}
+      initialFields={fields}
+    />
+  );
+}
