@@ -1,0 +1,1 @@
+module.exports = require('./jestShared').createScreenProject('ios', ['acceptance', 'screens']);
