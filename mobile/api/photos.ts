@@ -1,5 +1,23 @@
 import type { HttpClient } from '../core/http/httpClient';
-import { hasBodyKeys } from '../core/http/responseChecks';
+import { hasBodyKeys, type HttpResponse } from '../core/http/responseChecks';
+
+const JPEG_START_MARKER = [0xff, 0xd8];
+
+function hasJpegBody({ data }: HttpResponse): boolean {
+  const bytes = new Uint8Array(data as ArrayBuffer);
+  return JPEG_START_MARKER.every((byte, index) => bytes[index] === byte);
+}
+
+export async function fetchPhoto(http: HttpClient, photoId: string): Promise<Uint8Array> {
+  const body = await http.sendRequest<ArrayBuffer>({
+    kind: 'photo',
+    method: 'GET',
+    path: `/photos/${photoId}`,
+    responseType: 'arraybuffer',
+    isValidResponse: hasJpegBody,
+  });
+  return new Uint8Array(body);
+}
 
 export function postPhoto(
   http: HttpClient,
