@@ -6,10 +6,10 @@ import type { Database } from '../database/pool';
 const QUEUE_NAME = 'mail';
 const BATCH_SIZE = 10;
 
-// The retry delay doubles from 1 s to about a day, so 30 retries span more than two weeks.
+// The retry delay doubles from 1 s to at least 9 hours, so 60 retries span more than two weeks.
 const QUEUE_OPTIONS: PgBoss.Queue = {
   name: QUEUE_NAME,
-  retryLimit: 30,
+  retryLimit: 60,
   retryDelay: 1,
   retryBackoff: true,
   expireInSeconds: 120,

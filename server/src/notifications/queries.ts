@@ -11,7 +11,7 @@ const NOTIFICATION_COLUMNS = sql`
   id, member_id AS "memberId", survey_id AS "surveyId", event, is_read AS read, created_at AS at`;
 
 /** After a change of role or client, a member's older notifications can name hidden surveys. */
-export function isNotificationVisible(actor: Actor): Sql {
+function isNotificationVisible(actor: Actor): Sql {
   return sql`
     member_id = ${actor.id}
     AND EXISTS (SELECT FROM surveys WHERE surveys.id = survey_id AND ${isSurveyVisible(actor)})`;
