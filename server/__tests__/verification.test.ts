@@ -1,3 +1,4 @@
+import { launchChromium } from '../../dev/chromium/launchChromium';
 import { buildBarge } from '../../domain/__tests__/builders';
 
 import { createFirm, createLightSurvey, createSurvey } from './support/firm';
@@ -83,6 +84,25 @@ test('keeps the signed barge name after the barge is renamed', async () => {
   await renameBarge('Renamed');
 
   expect((await getPage(survey)).text).toContain('RB 204');
+});
+
+describe('in Chromium', () => {
+  let browser;
+  beforeAll(async () => {
+    browser = await launchChromium();
+  });
+  afterAll(() => browser.close());
+
+  test('shows the cargo and fits a phone, even with a name of 200 characters', async () => {
+    await renameBarge('W'.repeat(200));
+    const { verificationUrl } = await createSurvey(firm, 'approved');
+    const page = await browser.newPage({ viewport: { width: 320, height: 640 } });
+
+    await page.goto(server.url + new URL(verificationUrl).pathname);
+
+    expect(await page.getByText('1,000.00 t').isVisible()).toBe(true);
+    expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(320);
+  });
 });
 
 test.each(['unknown', '%00'])('answers the token %s with a page that says so', async (token) => {
