@@ -1,5 +1,5 @@
 import { createToastHook } from '@gluestack-ui/toast';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,11 +13,18 @@ type ToastColor = keyof typeof DURATIONS_MS;
 interface ToastProps {
   message: string;
   color: ToastColor;
+  onTimeout: () => void;
 }
 
 const useGluestackToast = createToastHook(View, View);
 
-function Toast({ message, color }: ToastProps): ReactElement {
+function Toast({ message, color, onTimeout }: ToastProps): ReactElement {
+  // The library's own `duration` timer cannot be cancelled, and would outlive the component.
+  useEffect(() => {
+    const timer = setTimeout(onTimeout, DURATIONS_MS[color]);
+    return () => clearTimeout(timer);
+  }, [color, onTimeout]);
+
   const insets = useSafeAreaInsets();
   // The library applies the top inset on iOS only.
   const paddingTop = Platform.OS === 'ios' ? 0 : insets.top;
@@ -35,17 +42,17 @@ function Toast({ message, color }: ToastProps): ReactElement {
 
 /** Returns a function that shows `message` briefly, in place of any earlier toast. */
 export function useToast(): (message: string, color?: ToastColor) => void {
-  const { show, closeAll } = useGluestackToast();
+  const { show, close, closeAll } = useGluestackToast();
   return useCallback(
     (message, color = 'text') => {
       closeAll();
       show({
         placement: 'top',
-        duration: DURATIONS_MS[color],
-        render: () => <Toast message={message} color={color} />,
+        duration: null,
+        render: ({ id }) => <Toast message={message} color={color} onTimeout={() => close(id)} />,
       });
       AccessibilityInfo.announceForAccessibility(message);
     },
-    [show, closeAll],
+    [show, close, closeAll],
   );
 }

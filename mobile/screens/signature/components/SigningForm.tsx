@@ -8,6 +8,7 @@ import {
 } from '@bargemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Notice } from '../../../components/feedback/Notice';
 import { useToast } from '../../../components/feedback/Toast';
