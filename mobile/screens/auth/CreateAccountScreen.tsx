@@ -1,69 +1,97 @@
-import { MIN_PASSWORD_LENGTH, signUpSchema, type SignUpRequest } from '@bargemark/domain';
-import { FormikProvider, useFormik } from 'formik';
-import type { ReactElement } from 'react';
+import { signUpSchema, type SignUpRequest } from '@bargemark/domain';
+import { useState, type ReactElement } from 'react';
 
 import { postSignUp } from '../../api/auth';
-import { Notice } from '../../components/feedback/Notice';
+import { CodeField } from '../../components/form/CodeField';
 import { EmailField } from '../../components/form/EmailField';
 import { FormTextField } from '../../components/form/FormTextField';
+import { NameField } from '../../components/form/NameField';
+import { NewPasswordField } from '../../components/form/NewPasswordField';
 import { NEXT_FIELD_PROPS } from '../../components/form/nextFieldProps';
-import { PasswordField } from '../../components/form/PasswordField';
+import type { Option } from '../../components/form/OptionPicker';
+import { RequestFormCard, type RefusalTexts } from '../../components/form/RequestFormCard';
+import { SegmentedField } from '../../components/form/SegmentedField';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ActionButton } from '../../components/ui/ActionButton';
-import { ContentCard } from '../../components/ui/ContentCard';
-import { useAction } from '../../hooks/useAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { useAppServices } from '../../hooks/useServices';
-import { describeError } from '../../utils/describeError';
-import { validateForm } from '../../utils/validateForm';
+import type { StackScreenProps } from '../../navigation/routes';
 
-export function CreateAccountScreen(): ReactElement {
+type SignUpMode = 'create' | 'join';
+
+const MODE_OPTIONS: Option<SignUpMode>[] = [
+  { value: 'create', label: 'New firm' },
+  { value: 'join', label: 'I was invited' },
+];
+
+const REFUSAL_TEXTS: RefusalTexts = {
+  email_in_use: 'This e-mail address has an account. Tap “I already have an account” below.',
+};
+
+export function CreateAccountScreen({
+  navigation,
+  route: { params },
+}: StackScreenProps<'CreateAccount'>): ReactElement {
   const { publicHttp, session } = useAppServices();
+  const [mode, setMode] = useState<SignUpMode>(params.code === undefined ? 'create' : 'join');
 
-  const signUp = useAction(
-    async (values: SignUpRequest) => session.startSession(await postSignUp(publicHttp, values)),
-    { showsErrorToast: false },
-  );
-  const form = useFormik<SignUpRequest>({
-    initialValues: { name: '', email: '', password: '', organizationName: '' },
-    validate: (values) => validateForm(signUpSchema, values),
-    onSubmit: signUp.start,
+  /** Drops the hidden field, whose text the form keeps in case `mode` changes back. */
+  function buildRequest(values: SignUpRequest): SignUpRequest {
+    const { organizationName, invitationCode, ...account } = values;
+    return mode === 'join' ? { ...account, invitationCode } : { ...account, organizationName };
+  }
+
+  const form = useRequestForm<SignUpRequest>({
+    schema: signUpSchema,
+    initialValues: {
+      organizationName: '',
+      invitationCode: params.code ?? '',
+      name: '',
+      email: params.email ?? '',
+      password: '',
+    },
+    selectValidatedValues: buildRequest,
+    onSubmit: async (values) =>
+      session.startSession(await postSignUp(publicHttp, buildRequest(values))),
   });
+  useDiscardGuard(form.formik.dirty);
+
+  function handleExistingAccount(): void {
+    const { invitationCode, email } = form.formik.values;
+    if (mode === 'join') navigation.navigate('SignInToJoin', { code: invitationCode, email });
+    else navigation.popToTop();
+  }
 
   return (
     <Screen title="Create account" subtitle="Bargemark">
       <ScrollContent>
-        <ContentCard>
-          <FormikProvider value={form}>
+        <SegmentedField options={MODE_OPTIONS} value={mode} onChange={setMode} />
+        <RequestFormCard form={form} submitLabel="Create account" refusalTexts={REFUSAL_TEXTS}>
+          {mode === 'join' ? (
+            <CodeField hint="It is in your invitation e-mail." {...NEXT_FIELD_PROPS} />
+          ) : (
             <FormTextField
               name="organizationName"
               label="Organization name"
               hint="You will be its admin."
+              autoCapitalize="words"
               {...NEXT_FIELD_PROPS}
             />
-            <FormTextField
-              name="name"
-              label="Your name"
-              hint="Printed under your signature."
-              autoComplete="name"
-              {...NEXT_FIELD_PROPS}
-            />
-            <EmailField {...NEXT_FIELD_PROPS} />
-            <PasswordField
-              name="password"
-              label="Password"
-              hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
-              autoComplete="new-password"
-            />
-          </FormikProvider>
-          {signUp.error && <Notice tone="danger" message={describeError(signUp.error)} />}
-          <ActionButton
-            mode="contained"
-            label="Create account"
-            isPending={signUp.isPending}
-            onPress={form.handleSubmit}
+          )}
+          <NameField {...NEXT_FIELD_PROPS} />
+          <EmailField
+            hint={mode === 'join' ? 'The address that was invited.' : undefined}
+            {...NEXT_FIELD_PROPS}
           />
-        </ContentCard>
+          <NewPasswordField name="password" label="Password" onSubmitEditing={form.submit} />
+        </RequestFormCard>
+        <ActionButton
+          mode="text"
+          label="I already have an account"
+          onPress={handleExistingAccount}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -1,5 +1,4 @@
-import { signInSchema, type SignInRequest } from '@bargemark/domain';
-import { FormikProvider, useFormik } from 'formik';
+import { DomainError, signInSchema } from '@bargemark/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,19 +6,21 @@ import { useStore } from 'zustand';
 
 import { postSignIn } from '../../api/auth';
 import { Notice } from '../../components/feedback/Notice';
-import { EmailField } from '../../components/form/EmailField';
-import { NEXT_FIELD_PROPS } from '../../components/form/nextFieldProps';
-import { PasswordField } from '../../components/form/PasswordField';
+import { RequestFormCard, type RefusalTexts } from '../../components/form/RequestFormCard';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ActionButton } from '../../components/ui/ActionButton';
-import { ContentCard } from '../../components/ui/ContentCard';
-import { useAction } from '../../hooks/useAction';
+import { ButtonRow } from '../../components/ui/ButtonRow';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { useAppServices } from '../../hooks/useServices';
 import type { StackScreenProps } from '../../navigation/routes';
-import { describeError } from '../../utils/describeError';
-import { validateForm } from '../../utils/validateForm';
 
 import { BrandHeader } from './components/BrandHeader';
+import { CredentialFields } from './components/CredentialFields';
+
+const NO_MEMBERSHIP_TEXTS: RefusalTexts = {
+  invalid_credentials:
+    'You are no longer a member of any organization. Ask your admin to restore you, or join with an invitation code.',
+};
 
 export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactElement {
   const { publicHttp, session } = useAppServices();
@@ -29,15 +30,17 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
     (state) => state.status === 'signedOut' && state.wasRevoked,
   );
 
-  const signIn = useAction(
-    async (values: SignInRequest) => session.startSession(await postSignIn(publicHttp, values)),
-    { showsErrorToast: false },
-  );
-  const form = useFormik<SignInRequest>({
+  const form = useRequestForm({
+    schema: signInSchema,
     initialValues: { email: '', password: '' },
-    validate: (values) => validateForm(signInSchema, values),
-    onSubmit: signIn.start,
+    onSubmit: async (values) => session.startSession(await postSignIn(publicHttp, values)),
   });
+  const { email } = form.formik.values;
+  const hasNoMembership = form.error instanceof DomainError && form.error.details?.hasNoMembership;
+
+  function handleJoin(): void {
+    navigation.navigate(hasNoMembership ? 'SignInToJoin' : 'CreateAccount', { code: '', email });
+  }
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: top }}>
@@ -49,30 +52,20 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
             message="You were signed out. Work that was not uploaded stays on this phone until you sign in again."
           />
         )}
-        <ContentCard>
-          <FormikProvider value={form}>
-            <EmailField autoComplete="username" {...NEXT_FIELD_PROPS} />
-            <PasswordField
-              name="password"
-              label="Password"
-              autoComplete="current-password"
-              returnKeyType="go"
-              onSubmitEditing={() => form.handleSubmit()}
-            />
-          </FormikProvider>
-          {signIn.error && <Notice tone="danger" message={describeError(signIn.error)} />}
+        <RequestFormCard
+          form={form}
+          submitLabel="Sign in"
+          refusalTexts={hasNoMembership ? NO_MEMBERSHIP_TEXTS : undefined}
+        >
+          <CredentialFields />
+        </RequestFormCard>
+        <ButtonRow>
           <ActionButton
-            mode="contained"
-            label="Sign in"
-            isPending={signIn.isPending}
-            onPress={form.handleSubmit}
+            label="Create account"
+            onPress={() => navigation.navigate('CreateAccount', { email })}
           />
-        </ContentCard>
-        <ActionButton
-          mode="text"
-          label="Create account"
-          onPress={() => navigation.navigate('CreateAccount')}
-        />
+          <ActionButton label="Join with a code" onPress={handleJoin} />
+        </ButtonRow>
       </ScrollContent>
     </View>
   );
