@@ -16,20 +16,30 @@ interface FigureTableProps {
   rows: FigureRow[];
   /** The heading of the label column. */
   labelHeading?: string;
+  /** The relative width of each figure column; 1 by default. */
+  columnWeights?: number[];
 }
 
 /** A card with a label column and right-aligned figure columns. */
-export function FigureTable({ columns, rows, labelHeading }: FigureTableProps): ReactElement {
+export function FigureTable({
+  columns,
+  rows,
+  labelHeading,
+  columnWeights = [],
+}: FigureTableProps): ReactElement {
+  const columnStyles = columns.map((_, index) => ({ flex: columnWeights[index] ?? 1 }));
   return (
     <RowCard>
       <View aria-hidden className="flex-row gap-2 px-4 py-2">
         <AppText variant="label" color="muted" className="flex-[1.6]">
           {labelHeading}
         </AppText>
-        {columns.map((column) => (
-          <AppText key={column} variant="label" color="muted" className="flex-1 text-right">
-            {column}
-          </AppText>
+        {columns.map((column, columnIndex) => (
+          <View key={column} style={columnStyles[columnIndex]}>
+            <AppText variant="label" color="muted" className="text-right">
+              {column}
+            </AppText>
+          </View>
         ))}
       </View>
       {rows.map(({ label, values, isEmphasized }, rowIndex) => (
@@ -43,15 +53,16 @@ export function FigureTable({ columns, rows, labelHeading }: FigureTableProps): 
             {label}
           </AppText>
           {values.map((value, columnIndex) => (
-            <AppText
-              key={columnIndex}
-              variant={isEmphasized ? 'label' : 'detail'}
-              className="flex-1 text-right"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {value}
-            </AppText>
+            <View key={columnIndex} style={columnStyles[columnIndex]}>
+              <AppText
+                variant={isEmphasized ? 'label' : 'detail'}
+                className="text-right"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {value}
+              </AppText>
+            </View>
           ))}
         </View>
       ))}
