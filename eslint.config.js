@@ -59,6 +59,8 @@ module.exports = defineConfig([
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      // exceljs is loaded on first use. In development, Metro fetches an import() over the network.
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['^exceljs/'] }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       'import/no-restricted-paths': [
