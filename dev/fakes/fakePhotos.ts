@@ -37,7 +37,16 @@ function createFakeDirectory(files: Map<string, Uint8Array>, memberId: string): 
 
 export function createFakePhotoStorage(): FakePhotoStorage {
   const files = new Map<string, Uint8Array>();
-  return { files, openDirectory: (memberId) => createFakeDirectory(files, memberId) };
+  return {
+    files,
+    openDirectory: (memberId) => createFakeDirectory(files, memberId),
+    deleteDirectory: (memberId) => {
+      for (const filePath of files.keys()) {
+        if (filePath.startsWith(`${memberId}/`)) files.delete(filePath);
+      }
+      return Promise.resolve();
+    },
+  };
 }
 
 export interface FakePhotoPicker extends PhotoPicker {

@@ -60,11 +60,17 @@ export function createSqlJsDriver(): SqliteDriver {
       return createConnection(database, () => {
         file.connectionCount -= 1;
         if (file.connectionCount === 0) {
+          // Closing discards an open transaction. The savepoint makes ROLLBACK valid without one.
+          database.run('SAVEPOINT closing; ROLLBACK');
           file.bytes = database.export();
           file.database = null;
           database.close();
         }
       });
+    },
+    deleteDatabase: (fileName) => {
+      files.delete(fileName);
+      return Promise.resolve();
     },
   };
 }

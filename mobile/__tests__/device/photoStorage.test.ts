@@ -72,6 +72,15 @@ test('ignores the deletion of an absent photo', async () => {
   await expect(openEmptyDirectory().deletePhoto(SHA256)).resolves.toBeUndefined();
 });
 
+test("deletes a member's directory", async () => {
+  const directory = photoStorage.openDirectory('deleted-member');
+  await directory.writePhoto(SHA256, BYTES);
+
+  await photoStorage.deleteDirectory('deleted-member');
+
+  expect(await directory.readPhoto(SHA256)).toBeNull();
+});
+
 test('reads a downscaled photo as base64', async () => {
   mockImageManipulator();
   const directory = await openDirectoryWithPhoto(writeImageFile().bytesSync());

@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { secureStorage } from '../../core/device/expo/secureStorage';
 import { sqliteDriver } from '../../core/device/expo/sqliteDriver';
@@ -9,7 +9,7 @@ jest.mock('expo-secure-store', () => ({
   getItemAsync: jest.fn(),
   setItemAsync: jest.fn(),
 }));
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(), deleteDatabaseAsync: jest.fn() }));
 
 describe('secureStorage', () => {
   test('stores an item that a locked phone can read', async () => {
@@ -41,6 +41,19 @@ describe('sqliteDriver', () => {
     const rows = await connection.selectRows('SELECT ? AS value', [1.52]);
 
     expect(rows).toEqual([{ value: 1.52 }]);
+  });
+
+  test('removes the write-ahead log and closes a database before deleting it', async () => {
+    const calls = [];
+    openDatabaseAsync.mockResolvedValue({
+      execAsync: async (sql) => calls.push(sql),
+      closeAsync: async () => calls.push('close'),
+    });
+    deleteDatabaseAsync.mockImplementation(async (fileName) => calls.push(`delete ${fileName}`));
+
+    await sqliteDriver.deleteDatabase('member.db');
+
+    expect(calls).toEqual(['PRAGMA journal_mode = DELETE', 'close', 'delete member.db']);
   });
 
   test('rejects when a statement fails', async () => {

@@ -13,6 +13,8 @@ export interface PhotoDirectory {
 
 export interface PhotoStorage {
   openDirectory: (memberId: string) => PhotoDirectory;
+  /** Does nothing if the directory is absent. */
+  deleteDirectory: (memberId: string) => Promise<void>;
 }
 
 /** Each item of `images` is a re-encoded JPEG whose longer side is at most 1,600 px. */

@@ -17,4 +17,6 @@ export interface SqliteConnection {
 
 export interface SqliteDriver {
   openConnection: (fileName: string) => Promise<SqliteConnection>;
+  /** Requires that the database is closed. Does nothing if it is absent. */
+  deleteDatabase: (fileName: string) => Promise<void>;
 }

@@ -7,9 +7,13 @@ import type { PhotoDirectory, PhotoStorage } from '../photos';
 import { encodeJpeg } from './encodeJpeg';
 import { deleteIfPresent } from './files';
 
-function openDirectory(memberId: string): PhotoDirectory {
+function getDirectory(memberId: string): Directory {
   // The system clears the cache directory, but never the document directory.
-  const directory = new Directory(Paths.document, 'photos', memberId);
+  return new Directory(Paths.document, 'photos', memberId);
+}
+
+function openDirectory(memberId: string): PhotoDirectory {
+  const directory = getDirectory(memberId);
   const getFile = (sha256: string): File => new File(directory, `${sha256}.jpg`);
 
   return {
@@ -31,4 +35,7 @@ function openDirectory(memberId: string): PhotoDirectory {
   };
 }
 
-export const photoStorage: PhotoStorage = { openDirectory };
+export const photoStorage: PhotoStorage = {
+  openDirectory,
+  deleteDirectory: (memberId) => Promise.resolve(getDirectory(memberId)).then(deleteIfPresent),
+};

@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { SqliteDriver } from '../storage';
 
@@ -14,5 +14,12 @@ export const sqliteDriver: SqliteDriver = {
       selectRows: (sql, parameters = []) => database.getAllAsync(sql, parameters),
       close: () => database.closeAsync(),
     };
+  },
+
+  deleteDatabase: async (fileName) => {
+    // deleteDatabaseAsync rejects if the file is absent, and leaves a write-ahead log behind.
+    const database = await openDatabaseAsync(fileName, { useNewConnection: true });
+    await database.execAsync('PRAGMA journal_mode = DELETE').finally(() => database.closeAsync());
+    await deleteDatabaseAsync(fileName);
   },
 };
