@@ -49,7 +49,7 @@ type DeviceOverrides = Pick<Device, 'axios' | 'sqlite'> & Partial<Device>;
 /** Returns an in-memory device. Each member that is not in `overrides` has controls for tests. */
 export function createFakeDevice<Overrides extends DeviceOverrides>(
   overrides: Overrides,
-): Omit<FakeDevice, keyof Overrides> & Overrides {
+): NoInfer<Omit<FakeDevice, keyof Overrides> & Overrides> {
   const device: FakeDevice = {
     axios: overrides.axios,
     sqlite: overrides.sqlite,
