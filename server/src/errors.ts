@@ -1,6 +1,4 @@
-import { DomainError, type ErrorDetails, type Survey } from '@bargemark/domain';
-
-export type RecordUsage = NonNullable<ErrorDetails['usage']>;
+import { DomainError, type Survey } from '@bargemark/domain';
 
 export class NotFoundError extends DomainError {
   constructor(entity: string, id: string) {
@@ -24,13 +22,4 @@ export class RateLimitError extends DomainError {
   ) {
     super('rate_limited', `too many ${limitName}; retry after ${retryAfterSeconds} s`);
   }
-}
-
-export function assertUnused(entity: string, id: string, usage: RecordUsage): void {
-  if (usage.surveyCount === 0 && usage.memberCount === 0) return;
-  throw new DomainError(
-    'record_in_use',
-    `${entity} ${id} is used by ${usage.surveyCount} surveys and ${usage.memberCount} members`,
-    { usage },
-  );
 }

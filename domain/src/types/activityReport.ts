@@ -1,5 +1,10 @@
+import type { SurveyStatus } from './survey';
+
 export const ACTIVITY_GROUPINGS = ['status', 'client', 'surveyor', 'month'] as const;
 export type ActivityGrouping = (typeof ACTIVITY_GROUPINGS)[number];
+
+/** Surveys in these statuses add tonnes only to their own row of the status grouping. */
+export const UNTOTALLED_STATUSES: readonly SurveyStatus[] = ['draft', 'rejected'];
 
 /** The query of `GET /reports`. `from` and `to` are inclusive bounds on `surveyDate`. */
 export interface ActivityReportQuery {

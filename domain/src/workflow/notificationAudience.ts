@@ -1,6 +1,8 @@
 import type { Role } from '../types/organization';
 import type { Survey } from '../types/survey';
 
+import { canViewSurvey, type Actor } from './permissions';
+
 /** The members in `memberIds`, and every member whose `role` and `clientId` both match. */
 export interface NotificationAudience {
   role: Role | null;
@@ -8,7 +10,7 @@ export interface NotificationAudience {
   memberIds: string[];
 }
 
-/** Returns who is notified that `survey` reached its status. The caller excludes the actor. */
+/** Returns who is notified that `survey` reached its status. */
 export function getNotificationAudience(survey: Survey): NotificationAudience {
   const emptyAudience: NotificationAudience = { role: null, clientId: null, memberIds: [] };
   switch (survey.status) {
@@ -26,4 +28,12 @@ export function getNotificationAudience(survey: Survey): NotificationAudience {
         memberIds: [survey.surveyorId, survey.brokerId].filter((id) => id !== null),
       };
   }
+}
+
+/** Returns whether the active `member` is notified that `actor` changed the status of `survey`. */
+export function isNotificationRecipient(member: Actor, actor: Actor, survey: Survey): boolean {
+  const { role, clientId, memberIds } = getNotificationAudience(survey);
+  const isInAudience =
+    memberIds.includes(member.id) || (member.role === role && member.clientId === clientId);
+  return isInAudience && member.id !== actor.id && canViewSurvey(member, survey);
 }

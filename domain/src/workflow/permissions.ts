@@ -31,6 +31,11 @@ export function canViewReports(role: Role): boolean {
   return role === 'broker' || role === 'admin';
 }
 
+export function assertCanViewReports(role: Role): void {
+  if (!canViewReports(role))
+    throw new DomainError('forbidden', `role ${role} may not read reports`);
+}
+
 /** Returns the rules for the role of `actor`. A surveyor has none on a colleague's survey. */
 function getActorRules(actor: Actor, survey: SurveyState): StatusRule[] {
   if (actor.role === 'surveyor' && survey.surveyorId !== actor.id) return [];

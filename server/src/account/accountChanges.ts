@@ -1,4 +1,4 @@
-import type { SessionResponse } from '@bargemark/domain';
+import { assertAdminRemains, type SessionResponse } from '@bargemark/domain';
 import type { Pool } from 'pg';
 
 import { startSession } from '../auth/sessions';
@@ -6,8 +6,8 @@ import type { Database } from '../database/pool';
 import { beginChange, withTransaction, type Change } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { NotFoundError } from '../errors';
-import { assertAdminRemains, deactivateMember } from '../members/memberChanges';
-import { hasCurrentMembers, renameMember } from '../members/queries';
+import { deactivateMember } from '../members/memberChanges';
+import { listCurrentMembers, renameMember } from '../members/queries';
 
 import { deleteUser, getUser, listUserMembers, updateUserName } from './queries';
 
@@ -39,7 +39,8 @@ export function deleteAccount(pool: Pool, userId: string): Promise<void> {
     const memberships = await lockMemberships(transaction, userId);
     for (const { change, memberId } of memberships) await deactivateMember(change, memberId);
     for (const { change } of memberships) {
-      if (await hasCurrentMembers(change)) await assertAdminRemains(change);
+      const members = await listCurrentMembers(change);
+      if (members.length > 0) assertAdminRemains(members);
     }
     await deleteUser(transaction, userId);
   });

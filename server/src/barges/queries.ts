@@ -1,15 +1,23 @@
-import type { Actor, Barge, BargeFields, DisplacementTable } from '@bargemark/domain';
+import {
+  assertUnused,
+  type Actor,
+  type Barge,
+  type BargeFields,
+  type DisplacementTable,
+  type RecordUsage,
+} from '@bargemark/domain';
 import sql, { type Sql } from 'sql-template-tag';
 
 import { needsDeletion } from '../database/deletion';
 import { matchesRow, queryOptionalRow, queryRow, queryRows, type Database } from '../database/pool';
 import { FULL_RANGE, isChangedIn } from '../database/sequenceRange';
 import type { Change } from '../database/transactions';
-import { assertUnused, NotFoundError, type RecordUsage } from '../errors';
+import { NotFoundError } from '../errors';
 
 const BARGE_COLUMNS = sql`
   id, org_id AS "orgId", name, length, breadth, depth, displacement_table AS "displacementTable"`;
 
+/** The SQL form of `canViewBarge`. */
 export function isBargeVisible(actor: Actor): Sql {
   return actor.role === 'client' ? sql`false` : sql`org_id = ${actor.orgId}`;
 }

@@ -1,14 +1,21 @@
-import type { Actor, Client, ClientFields } from '@bargemark/domain';
+import {
+  assertUnused,
+  type Actor,
+  type Client,
+  type ClientFields,
+  type RecordUsage,
+} from '@bargemark/domain';
 import sql, { type Sql } from 'sql-template-tag';
 
 import { needsDeletion } from '../database/deletion';
 import { matchesRow, queryOptionalRow, queryRow, queryRows, type Database } from '../database/pool';
 import { FULL_RANGE, isChangedIn } from '../database/sequenceRange';
 import type { Change } from '../database/transactions';
-import { assertUnused, NotFoundError, type RecordUsage } from '../errors';
+import { NotFoundError } from '../errors';
 
 const CLIENT_COLUMNS = sql`id, org_id AS "orgId", name`;
 
+/** The SQL form of `canViewClient`. */
 export function isClientVisible(actor: Actor): Sql {
   return actor.role === 'client' ? sql`id = ${actor.clientId}` : sql`org_id = ${actor.orgId}`;
 }

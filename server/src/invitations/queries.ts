@@ -1,8 +1,7 @@
+import { INVITATION_LIFETIME_DAYS } from '@bargemark/domain';
 import sql from 'sql-template-tag';
 
 import { matchesRow, queryOptionalRow, type Database } from '../database/pool';
-
-export const INVITATION_LIFETIME_DAYS = 7;
 
 export interface Invitation {
   memberId: string;

@@ -1,4 +1,4 @@
-import type { Member, Role } from '@bargemark/domain';
+import { INVITATION_LIFETIME_DAYS, type Member, type Role } from '@bargemark/domain';
 import { randomUUID } from 'node:crypto';
 
 import { consumeRateLimit, RATE_LIMITS } from '../auth/rateLimits';
@@ -8,7 +8,7 @@ import { composeMail } from '../mail/composeMail';
 import type { Mail, MailQueue } from '../mail/mailQueue';
 import { getOrganizationState } from '../organization/queries';
 
-import { insertInvitation, INVITATION_LIFETIME_DAYS } from './queries';
+import { insertInvitation } from './queries';
 
 const ROLE_PHRASES: Record<Role, string> = {
   surveyor: 'a surveyor',
@@ -17,7 +17,11 @@ const ROLE_PHRASES: Record<Role, string> = {
   admin: 'an admin',
 };
 
-function composeInvitation({ email, role }: Member, organizationName: string, code: string): Mail {
+export function composeInvitation(
+  { email, role }: Member,
+  organizationName: string,
+  code: string,
+): Mail {
   return composeMail(email, `Your invitation to ${organizationName} on Bargemark`, [
     `You are invited to join ${organizationName} on Bargemark as ${ROLE_PHRASES[role]}.`,
     `Invitation code: ${code}`,

@@ -1,4 +1,11 @@
-import { DomainError, type Member, type MemberFields } from '@bargemark/domain';
+import {
+  assertAdminRemains,
+  assertMemberChange,
+  getRestoredStatus,
+  type Member,
+  type MemberFields,
+  type MemberState,
+} from '@bargemark/domain';
 
 import { deleteMemberSessions } from '../auth/queries';
 import { hasClient } from '../clients/queries';
@@ -11,23 +18,15 @@ import type { MailQueue } from '../mail/mailQueue';
 
 import {
   findMember,
-  hasActiveAdmin,
   insertMember,
+  listCurrentMembers,
   updateMemberFields,
   updateMemberStatus,
 } from './queries';
 
-/** Call it after a write: the error rolls that write back. */
-export async function assertAdminRemains(change: Change): Promise<void> {
-  if (await hasActiveAdmin(change)) return;
-  throw new DomainError('last_admin', `organization ${change.orgId} needs an active admin`);
-}
-
-async function assertClientExists(change: Change, clientId: string | null): Promise<void> {
-  if (clientId === null || (await hasClient(change, clientId))) return;
-  throw new DomainError('invalid_reference', `clientId ${clientId} is unknown`, {
-    referenceField: 'clientId',
-  });
+async function assertChangeAllowed(change: Change, member: MemberState): Promise<void> {
+  const isClientKnown = member.clientId !== null && (await hasClient(change, member.clientId));
+  assertMemberChange(member, await listCurrentMembers(change), isClientKnown);
 }
 
 /** Creates or updates a member. Only a new id or a corrected address sends an invitation. */
@@ -38,19 +37,13 @@ export async function saveMember(
   fields: MemberFields,
 ): Promise<Member> {
   const storedMember = await findMember(change, id);
-  const hasNewAddress = fields.email !== storedMember?.email;
   if (storedMember?.status === 'removed') throw new NotFoundError('member', id);
-  if (storedMember?.status === 'active' && hasNewAddress) {
-    throw new DomainError('invalid_request', `email of the active member ${id} cannot change`);
-  }
-  await assertClientExists(change, fields.clientId);
+  await assertChangeAllowed(change, { ...fields, id, status: storedMember?.status ?? 'invited' });
 
   const member = storedMember
     ? await updateMemberFields(change, storedMember, fields)
     : await insertMember(change, id, fields);
-  await assertAdminRemains(change);
-
-  if (hasNewAddress) {
+  if (fields.email !== storedMember?.email) {
     await deleteInvitations(change.transaction, id);
     await sendInvitation(change, mailQueue, member);
   }
@@ -66,7 +59,7 @@ export async function deactivateMember(change: Change, id: string): Promise<void
 export async function removeMember(change: Change, id: string): Promise<void> {
   if (!(await needsDeletion(change, 'member', id))) return;
   await deactivateMember(change, id);
-  await assertAdminRemains(change);
+  assertAdminRemains(await listCurrentMembers(change));
 }
 
 /** Reactivates a removed member. One who has no account is invited again. */
@@ -78,11 +71,11 @@ export async function restoreMember(
   const member = await findMember(change, id);
   if (!member) throw new NotFoundError('member', id);
   if (member.status !== 'removed') return member;
-  await assertClientExists(change, member.clientId);
 
-  if (member.userId !== null) return updateMemberStatus(change, id, 'active');
-  await sendInvitation(change, mailQueue, member);
-  return updateMemberStatus(change, id, 'invited');
+  const status = getRestoredStatus(member);
+  await assertChangeAllowed(change, { ...member, status });
+  if (status === 'invited') await sendInvitation(change, mailQueue, member);
+  return updateMemberStatus(change, id, status);
 }
 
 /** Sends nothing to a member who has joined in the meantime. */

@@ -1,15 +1,13 @@
-import {
-  DomainError,
-  type Actor,
-  type Member,
-  type MemberFields,
-  type MemberStatus,
-  type NotificationAudience,
+import type {
+  Actor,
+  Member,
+  MemberFields,
+  MemberStatus,
+  NotificationAudience,
 } from '@bargemark/domain';
-import { DatabaseError } from 'pg';
 import sql, { join, type Sql } from 'sql-template-tag';
 
-import { matchesRow, queryOptionalRow, queryRows, type Database } from '../database/pool';
+import { queryOptionalRow, queryRows, type Database } from '../database/pool';
 import { FULL_RANGE, isChangedIn } from '../database/sequenceRange';
 import type { Change } from '../database/transactions';
 import { NotFoundError } from '../errors';
@@ -18,6 +16,7 @@ export const MEMBER_COLUMNS = sql`
   id, org_id AS "orgId", user_id AS "userId", email, name, role, client_id AS "clientId", status,
   push_token AS "pushToken", email_notifications AS "emailNotifications"`;
 
+/** The SQL form of `canViewMember`. */
 export function isMemberVisible(actor: Actor): Sql {
   return actor.role === 'admin' ? sql`org_id = ${actor.orgId}` : sql`id = ${actor.id}`;
 }
@@ -64,18 +63,11 @@ export function findMember({ transaction, orgId }: Change, id: string): Promise<
   );
 }
 
-export function hasActiveAdmin({ transaction, orgId }: Change): Promise<boolean> {
-  return matchesRow(
+/** Returns the organization's active and invited members. */
+export function listCurrentMembers({ transaction, orgId }: Change): Promise<Member[]> {
+  return queryRows(
     transaction,
-    sql`SELECT FROM members WHERE org_id = ${orgId} AND role = 'admin' AND status = 'active'`,
-  );
-}
-
-/** Returns whether the organization has an active or invited member. */
-export function hasCurrentMembers({ transaction, orgId }: Change): Promise<boolean> {
-  return matchesRow(
-    transaction,
-    sql`SELECT FROM members WHERE org_id = ${orgId} AND status <> 'removed' LIMIT 1`,
+    sql`SELECT ${MEMBER_COLUMNS} FROM members WHERE org_id = ${orgId} AND status <> 'removed'`,
   );
 }
 
@@ -83,12 +75,7 @@ async function writeMember(change: Change, id: string, statement: Sql): Promise<
   const member = await queryOptionalRow<Member>(
     change.transaction,
     sql`${statement} RETURNING ${MEMBER_COLUMNS}`,
-  ).catch((error: unknown) => {
-    if (error instanceof DatabaseError && error.constraint === 'members_one_per_role') {
-      throw new DomainError('email_in_use', 'another member has this email, role and clientId');
-    }
-    throw error;
-  });
+  );
   if (!member) throw new NotFoundError('member', id);
   return member;
 }

@@ -1,7 +1,7 @@
 import {
-  canViewSurvey,
   formatTonnes,
   getNotificationAudience,
+  isNotificationRecipient,
   type Actor,
   type NotificationEvent,
   type Survey,
@@ -56,9 +56,7 @@ export async function notifyStatusChange(
   if (event === 'draft') return;
 
   const audience = await listAudienceMembers(change, getNotificationAudience(survey));
-  const recipients = audience.filter(
-    (member) => member.id !== actor.id && canViewSurvey(member, survey),
-  );
+  const recipients = audience.filter((member) => isNotificationRecipient(member, actor, survey));
   if (recipients.length === 0) return;
 
   const memberIds = recipients.map((member) => member.id);

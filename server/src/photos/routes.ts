@@ -1,5 +1,4 @@
-import { createObjectSchema, idSchema, LIMITS, parseInput } from '@bargemark/domain';
-import { raw, Router } from 'express';
+import { Router } from 'express';
 
 import type { Dependencies } from '../dependencies';
 import { NotFoundError } from '../errors';
@@ -7,22 +6,13 @@ import { parsePathId } from '../http/parsePathId';
 
 import { findPhotoFile } from './queries';
 import { uploadPhoto } from './uploadPhoto';
-
-const JPEG_MEDIA_TYPE = 'image/jpeg';
-
-const uploadQuerySchema = createObjectSchema({
-  surveyId: idSchema.required(),
-  photoId: idSchema.required(),
-});
+import { JPEG_MEDIA_TYPE, parsePhotoUpload, readJpegBody } from './uploadRequest';
 
 export function createPhotoRoutes({ pool }: Dependencies): Router {
   const router = Router();
-  const readJpegBody = raw({ type: JPEG_MEDIA_TYPE, limit: LIMITS.photoBytes });
 
   router.post('/photos', readJpegBody, async (request, response) => {
-    const ids = parseInput(uploadQuerySchema, request.query);
-    const content = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
-    const remoteKey = await uploadPhoto(pool, response.locals.member, { ...ids, content });
+    const remoteKey = await uploadPhoto(pool, response.locals.member, parsePhotoUpload(request));
     response.json({ remoteKey });
   });
 

@@ -1,5 +1,6 @@
 import {
   SURVEY_STATUSES,
+  UNTOTALLED_STATUSES,
   type ActivityGrouping,
   type ActivityReportQuery,
   type ActivityReportRow,
@@ -52,7 +53,8 @@ export function aggregateActivity(
 ): Promise<ActivityReportRow[]> {
   const { value, key, label, order } = GROUPINGS[groupBy];
   // Light surveys need no condition, because their cargo_tonnes is null.
-  const addsTonnes = groupBy === 'status' ? sql`true` : sql`status NOT IN ('draft', 'rejected')`;
+  const addsTonnes =
+    groupBy === 'status' ? sql`true` : sql`status NOT IN (${join([...UNTOTALLED_STATUSES])})`;
 
   function sumTonnes(condition: Sql): Sql {
     return sql`coalesce(sum(cargo_tonnes) FILTER (WHERE ${addsTonnes} AND ${condition}), 0)`;

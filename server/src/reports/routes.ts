@@ -1,7 +1,6 @@
 import {
   activityReportQuerySchema,
-  canViewReports,
-  DomainError,
+  assertCanViewReports,
   parseInput,
   type ActivityReport,
 } from '@bargemark/domain';
@@ -14,9 +13,7 @@ import { aggregateActivity } from './queries';
 export function createReportRoutes({ pool }: Dependencies): Router {
   return Router().get('/reports', async (request, response) => {
     const { member } = response.locals;
-    if (!canViewReports(member.role)) {
-      throw new DomainError('forbidden', `role ${member.role} may not read reports`);
-    }
+    assertCanViewReports(member.role);
     const query = parseInput(activityReportQuerySchema, request.query);
     response.json({ rows: await aggregateActivity(pool, member, query) } satisfies ActivityReport);
   });

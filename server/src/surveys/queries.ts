@@ -16,8 +16,6 @@ import { NotFoundError } from '../errors';
 
 import { isSurveyVisible } from './visibility';
 
-const SURVEY_NUMBER_DIGIT_COUNT = 4;
-
 interface CommandTarget {
   /** True if the member's item was applied before; `survey` is then the one that it changed. */
   isRepeated: boolean;
@@ -76,17 +74,15 @@ export function getVisibleReferences(
   );
 }
 
-/** Returns the organization's next number in the year of `surveyDate`, such as `2027-0042`. */
-export async function allocateSurveyNumber(change: Change, surveyDate: string): Promise<string> {
-  const { year, number } = await queryRow<{ year: number; number: number }>(
+export async function incrementSurveyCounter(change: Change, year: number): Promise<number> {
+  const { number } = await queryRow<{ number: number }>(
     change.transaction,
     sql`
-      INSERT INTO survey_counters (org_id, year, last_number)
-      VALUES (${change.orgId}, extract(year FROM ${surveyDate}::date), 1)
+      INSERT INTO survey_counters (org_id, year, last_number) VALUES (${change.orgId}, ${year}, 1)
       ON CONFLICT (org_id, year) DO UPDATE SET last_number = survey_counters.last_number + 1
-      RETURNING year, last_number AS number`,
+      RETURNING last_number AS number`,
   );
-  return `${year}-${String(number).padStart(SURVEY_NUMBER_DIGIT_COUNT, '0')}`;
+  return number;
 }
 
 function buildUpsert(change: Change, survey: Survey): Sql {
