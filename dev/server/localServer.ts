@@ -8,22 +8,16 @@ import {
 } from '@bargemark/server/src/dependencies';
 import { drainServer, startListening } from '@bargemark/server/src/http/lifecycle';
 import { createLogger } from '@bargemark/server/src/logger';
-import type { Mail } from '@bargemark/server/src/mail/mailQueue';
 import { startWorkers } from '@bargemark/server/src/workers';
 import express, { type RequestHandler } from 'express';
 import { createServer } from 'node:http';
 
 import { startMailReceiver } from '../mail/mailReceiver';
 
-import { fastPasswordHasher, LOCAL_VARIABLES } from './localConfig';
+import { fastPasswordHasher, LOCAL_VARIABLES, type ServerOptions } from './localConfig';
 
-interface LocalServerOptions {
+interface LocalServerOptions extends ServerOptions {
   databaseUrl: string;
-  /** Without `host`, the server listens on every interface. Port 0 picks a free one. */
-  address: { host?: string; port: number };
-  /** The default is the loopback address. */
-  publicUrl?: string;
-  onMail: (mail: Mail) => void;
   /** Returns the handlers that see each request before the product's app does. */
   createMiddleware: (dependencies: Dependencies) => RequestHandler[];
 }
