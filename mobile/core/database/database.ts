@@ -14,6 +14,8 @@ export interface Database {
   /** Runs `operation` in a transaction, and rolls it back if `operation` rejects. */
   write: <Result>(operation: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
   onCommit: (handler: () => void) => Unsubscribe;
+  /** Rewrites the file, which erases the content of deleted rows. */
+  vacuum: () => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -43,11 +45,20 @@ async function applyMigrations(connection: SqliteConnection): Promise<void> {
   }
 }
 
+function getDatabaseFileName(memberId: string): string {
+  return `member-${memberId}.db`;
+}
+
+/** Deletes the file with its pending changes. The database must be closed. */
+export function deleteMemberDatabase(driver: SqliteDriver, memberId: string): Promise<void> {
+  return driver.deleteDatabase(getDatabaseFileName(memberId));
+}
+
 export async function openMemberDatabase(
   driver: SqliteDriver,
   memberId: string,
 ): Promise<Database> {
-  const connection = await driver.openConnection(`member-${memberId}.db`);
+  const connection = await driver.openConnection(getDatabaseFileName(memberId));
   // With FULL, a committed save survives a sudden loss of power.
   await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
   await applyMigrations(connection);
@@ -65,6 +76,7 @@ export async function openMemberDatabase(
       commitHandlers.add(handler);
       return () => commitHandlers.delete(handler);
     },
+    vacuum: () => mutex.runExclusive(() => connection.executeScript('VACUUM')),
     close: () => mutex.runExclusive(() => connection.close()),
   };
 }

@@ -1,4 +1,4 @@
-import { passwordResetConfirmationSchema, type PasswordResetConfirmation } from '@bargemark/domain';
+import { passwordResetConfirmationSchema } from '@bargemark/domain';
 import type { ReactElement } from 'react';
 
 import { postPasswordReset, postPasswordResetConfirmation } from '../../api/account';
@@ -13,8 +13,7 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { AppText } from '../../components/ui/AppText';
 import { useAction } from '../../hooks/useAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useRequestForm } from '../../hooks/useRequestForm';
+import { useScreenForm } from '../../hooks/useScreenForm';
 import { useAppServices } from '../../hooks/useServices';
 import type { StackScreenProps } from '../../navigation/routes';
 
@@ -28,23 +27,17 @@ export function ResetPasswordScreen({
   const { publicHttp } = useAppServices();
   const showToast = useToast();
 
-  const form = useRequestForm({
+  const form = useScreenForm({
     schema: passwordResetConfirmationSchema,
     initialValues: { email, code: '', password: '' },
-    onSubmit: handleSubmit,
+    onSubmit: (values) => postPasswordResetConfirmation(publicHttp, values),
+    successMessage: 'Password changed. Sign in with the new one.',
+    closeScreen: () => navigation.pop(RESET_SCREEN_COUNT),
   });
-  const allowLeaving = useDiscardGuard(form.formik.dirty);
   const resendCode = useAction(async () => {
     await postPasswordReset(publicHttp, { email });
     showToast('A new code is on its way');
   });
-
-  async function handleSubmit(values: PasswordResetConfirmation): Promise<void> {
-    await postPasswordResetConfirmation(publicHttp, values);
-    showToast('Password changed. Sign in with the new one.');
-    allowLeaving();
-    navigation.pop(RESET_SCREEN_COUNT);
-  }
 
   return (
     <Screen title="Reset password" subtitle="Step 2 of 2">
@@ -55,11 +48,9 @@ export function ResetPasswordScreen({
           message={`If ${email} has an account, a code is on its way. Look in the spam folder too.`}
         />
         <RequestFormCard form={form} submitLabel="Set new password">
+          <AppText>A new password signs you out on all your devices.</AppText>
           <CodeField name="code" label="Reset code" {...NEXT_FIELD_PROPS} />
           <NewPasswordField name="password" label="New password" onSubmitEditing={form.submit} />
-          <AppText variant="detail" color="muted" className="px-1">
-            This signs you out on all your devices.
-          </AppText>
         </RequestFormCard>
         <ActionButton
           mode="text"

@@ -1,42 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
-import { useConfirmation } from '../../components/feedback/Confirmation';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { SyncButton } from '../../components/layout/SyncButton';
-import { ActionButton } from '../../components/ui/ActionButton';
+import { AppText } from '../../components/ui/AppText';
+import { LinkRow } from '../../components/ui/LinkRow';
 import { RowCard } from '../../components/ui/RowCard';
-import { ValueRow } from '../../components/ui/ValueRow';
-import { ROLE_LABELS } from '../../constants/labels';
-import { useAction } from '../../hooks/useAction';
-import { useAppServices, useMembership } from '../../hooks/useServices';
-import { useSyncSummary } from '../../hooks/useSyncSummary';
-import { formatCount } from '../../utils/formatText';
+import { Section } from '../../components/ui/Section';
+import { useMembership } from '../../hooks/useServices';
+
+import { EmailSwitchRow } from './components/EmailSwitchRow';
+import { IdentityCard } from './components/IdentityCard';
+import { OtherDevicesRow } from './components/OtherDevicesRow';
+import { SignOutButton } from './components/SignOutButton';
+import { SyncRow } from './components/SyncRow';
 
 export function ProfileScreen(): ReactElement {
-  const { session } = useAppServices();
-  const { member, organization } = useMembership();
-  const itemCount = useSyncSummary()?.itemCount ?? 0;
-  const requestConfirmation = useConfirmation();
-
-  const signOut = useAction(async () => {
-    const message =
-      itemCount > 0
-        ? `${formatCount(itemCount, 'change')} will stay on this phone, and upload when you sign in here again.`
-        : 'You need a connection to sign in again.';
-    if (await requestConfirmation({ title: 'Sign out?', message, confirmLabel: 'Sign out' }))
-      await session.signOut();
-  });
-
+  const navigation = useNavigation();
+  const { organization } = useMembership();
   return (
     <Screen title="Profile" subtitle={organization?.name} headerAction={<SyncButton />}>
       <ScrollContent>
-        <RowCard>
-          <ValueRow label="Name" value={member.name} />
-          <ValueRow label="E-mail" value={member.email} />
-          <ValueRow label="Role" value={ROLE_LABELS[member.role]} />
-        </RowCard>
-        <ActionButton label="Sign out" icon="logout" tone="danger" onPress={signOut.start} />
+        <IdentityCard />
+        <Section title="Account">
+          <RowCard>
+            <LinkRow
+              icon="account-edit-outline"
+              title="Change name"
+              onPress={() => navigation.navigate('ChangeName')}
+            />
+            <LinkRow
+              icon="domain"
+              title="Memberships"
+              description="Switch, or add one with a code"
+              onPress={() => navigation.navigate('Memberships')}
+            />
+            <EmailSwitchRow />
+            <SyncRow />
+          </RowCard>
+        </Section>
+        <Section title="Security">
+          <RowCard>
+            <LinkRow
+              icon="lock-outline"
+              title="Change password"
+              onPress={() => navigation.navigate('ChangePassword')}
+            />
+            <OtherDevicesRow />
+            <LinkRow
+              isDestructive
+              icon="delete-outline"
+              title="Delete account"
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          </RowCard>
+        </Section>
+        <SignOutButton />
+        <AppText variant="detail" color="muted" className="text-center">
+          Bargemark {Constants.expoConfig?.version}
+        </AppText>
       </ScrollContent>
     </Screen>
   );
