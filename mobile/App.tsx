@@ -14,6 +14,7 @@ import { ErrorBoundary } from './components/layout/ErrorBoundary';
 import { PAPER_THEME } from './constants/theme';
 import { createQueryClient } from './hooks/queryClient';
 import { AppServicesProvider } from './hooks/useServices';
+import { createLinking } from './navigation/linking';
 import { SessionRouter } from './navigation/SessionRouter';
 import type { AppServices } from './services/appServices';
 
@@ -23,6 +24,7 @@ interface AppProps {
 
 export function App({ services }: AppProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
+  const [linking] = useState(createLinking);
   return (
     <GestureHandlerRootView>
       <StatusBar style="dark" />
@@ -34,7 +36,7 @@ export function App({ services }: AppProps): ReactElement {
                 <QueryClientProvider client={queryClient}>
                   <OverlayProvider>
                     <ToastProvider>
-                      <SessionRouter />
+                      <SessionRouter linking={linking} />
                     </ToastProvider>
                   </OverlayProvider>
                 </QueryClientProvider>

@@ -1,25 +1,30 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { ConfirmationProvider } from '../components/feedback/Confirmation';
 import { NAVIGATION_THEME } from '../constants/theme';
 import { useDevice } from '../hooks/useServices';
 
+import { accountScreens } from './accountScreens';
+import { adminScreens } from './adminScreens';
 import { authScreens } from './authScreens';
-import { getLinkingOptions } from './linking';
+import { compareScreens } from './compareScreens';
+import { exportScreens } from './exportScreens';
+import type { StackLinking } from './linking';
 import { MainTabs } from './MainTabs';
+import { photoScreens } from './photoScreens';
 import { Stack } from './stack';
 import { surveyScreens } from './surveyScreens';
 
 interface RootNavigatorProps {
   isSignedIn: boolean;
+  linking: StackLinking;
 }
 
-export function RootNavigator({ isSignedIn }: RootNavigatorProps): ReactElement {
+export function RootNavigator({ isSignedIn, linking }: RootNavigatorProps): ReactElement {
   const { crashReporter } = useDevice();
   const navigationRef = useNavigationContainerRef();
-  const linking = useMemo(() => getLinkingOptions(isSignedIn), [isSignedIn]);
 
   function handleStateChange(): void {
     const route = navigationRef.getCurrentRoute();
@@ -41,6 +46,11 @@ export function RootNavigator({ isSignedIn }: RootNavigatorProps): ReactElement 
               <>
                 <Stack.Screen name="Tabs" component={MainTabs} options={{ headerShown: false }} />
                 {surveyScreens}
+                {photoScreens}
+                {exportScreens}
+                {compareScreens}
+                {adminScreens}
+                {accountScreens}
               </>
             ) : (
               authScreens

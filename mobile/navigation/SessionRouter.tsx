@@ -2,13 +2,19 @@ import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { FailureView } from '../components/layout/FailureView';
+import { ActionButton } from '../components/ui/ActionButton';
 import { useAppServices } from '../hooks/useServices';
 
+import type { SessionLinking } from './linking';
 import { MemberProvider } from './MemberProvider';
 import { RootNavigator } from './RootNavigator';
 
+interface SessionRouterProps {
+  linking: SessionLinking;
+}
+
 /** Shows the screens that belong to the state of the session. */
-export function SessionRouter(): ReactElement | null {
+export function SessionRouter({ linking }: SessionRouterProps): ReactElement | null {
   const { session, device } = useAppServices();
   const state = useStore(session.store);
 
@@ -30,14 +36,16 @@ export function SessionRouter(): ReactElement | null {
           message="Nothing was deleted. Unlock the phone, check that it has free storage, and try again."
           actionLabel="Try again"
           onAction={() => void session.restoreSession()}
-        />
+        >
+          <ActionButton mode="text" label="Sign in again" onPress={() => void session.signOut()} />
+        </FailureView>
       );
     case 'signedOut':
-      return <RootNavigator isSignedIn={false} />;
+      return <RootNavigator isSignedIn={false} linking={linking.signedOut} />;
     case 'signedIn':
       return (
         <MemberProvider key={state.context.memberId} context={state.context}>
-          <RootNavigator isSignedIn />
+          <RootNavigator isSignedIn linking={linking.signedIn} />
         </MemberProvider>
       );
   }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { EmptyState } from '../feedback/EmptyState';
@@ -9,6 +9,8 @@ interface FailureViewProps {
   message: string;
   actionLabel: string;
   onAction: () => void;
+  /** Secondary actions. */
+  children?: ReactNode;
 }
 
 /** Fills the window when no screen can be shown. */
@@ -17,11 +19,13 @@ export function FailureView({
   message,
   actionLabel,
   onAction,
+  children,
 }: FailureViewProps): ReactElement {
   return (
     <ScrollView className="bg-background" contentContainerClassName="grow justify-center">
       <EmptyState icon="alert-circle-outline" title={title} message={message}>
         <ActionButton mode="contained" label={actionLabel} onPress={onAction} />
+        {children}
       </EmptyState>
     </ScrollView>
   );

@@ -8,6 +8,18 @@ import { Screen } from '../layout/Screen';
 import { ScrollContent } from '../layout/ScrollContent';
 import { ActionButton } from '../ui/ActionButton';
 
+const DOWNLOADING_STATE = {
+  icon: 'cloud-download-outline',
+  title: 'Getting the survey',
+  message: 'It opens as soon as it has been downloaded.',
+} as const;
+
+const MISSING_STATE = {
+  icon: 'clipboard-search-outline',
+  title: 'This survey is not on this phone',
+  message: 'It was deleted, is not shared with this membership, or has not been downloaded yet.',
+} as const;
+
 interface SurveyPlaceholderProps {
   query: UseQueryResult;
 }
@@ -20,11 +32,7 @@ export function SurveyPlaceholder({ query }: SurveyPlaceholderProps): ReactEleme
     <Screen title="Survey">
       <ScrollContent>
         {query.isSuccess ? (
-          <EmptyState
-            icon="clipboard-search-outline"
-            title="This survey is not on this phone"
-            message="It was deleted, is not shared with you, or has not been downloaded yet."
-          >
+          <EmptyState {...(isSyncing ? DOWNLOADING_STATE : MISSING_STATE)}>
             <ActionButton
               label="Sync now"
               isPending={isSyncing}
