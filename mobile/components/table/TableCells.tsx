@@ -1,0 +1,95 @@
+import {
+  calculateTonnesPerCm,
+  formatExactNumber,
+  formatNumber,
+  type DisplacementRow,
+} from '@bargemark/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { BLANK_VALUE } from '../../constants/labels';
+import { formatRowValue } from '../../utils/formatTable';
+import { AppText } from '../ui/AppText';
+
+const HEADINGS = ['Row', 'Draft, m', 'Displacement, t', 't per cm'];
+const COLUMN_CLASSES = [
+  'flex-[2]',
+  'flex-[3] text-right',
+  'flex-[6] text-right',
+  'flex-[3] text-right',
+];
+const MAX_PADDED_DECIMAL_COUNT = 4;
+
+export type RowTone = 'warning' | 'danger';
+
+interface CellsProps {
+  texts: string[];
+  tone?: RowTone | 'muted';
+}
+
+export interface RowCellsProps {
+  row: DisplacementRow;
+  previousRow?: DisplacementRow;
+  rowNumber: number;
+  /** The result of `getTonnesDecimalCount` for the whole table. */
+  decimalCount: number;
+  tone?: RowTone;
+}
+
+/** Returns the number of decimals that aligns the displacements of `rows` in a column. */
+export function getTonnesDecimalCount(rows: DisplacementRow[]): number {
+  const decimalCount = rows.reduce(
+    (count, { tonnes }) => Math.max(count, String(tonnes).split('.')[1]?.length ?? 0),
+    1,
+  );
+  return Math.min(decimalCount, MAX_PADDED_DECIMAL_COUNT);
+}
+
+/** Returns what a screen reader says for a row. */
+export function getRowLabel({ row, rowNumber, tone }: RowCellsProps): string {
+  const label = `Row ${rowNumber}: ${formatRowValue(row.draftM, 'draftM')}, ${formatRowValue(row.tonnes, 'tonnes')}`;
+  return tone ? `${label}, needs checking` : label;
+}
+
+function Cells({ texts, tone }: CellsProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1 px-4 py-2">
+      {texts.map((text, index) => (
+        <AppText
+          key={index}
+          variant={tone ? 'label' : 'detail'}
+          color={tone ?? (index === 0 ? 'muted' : 'text')}
+          className={COLUMN_CLASSES[index]}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {text}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+export function HeadingCells(): ReactElement {
+  return (
+    <View aria-hidden>
+      <Cells texts={HEADINGS} tone="muted" />
+    </View>
+  );
+}
+
+export function RowCells({
+  row,
+  previousRow,
+  rowNumber,
+  decimalCount,
+  tone,
+}: RowCellsProps): ReactElement {
+  const texts = [
+    String(rowNumber),
+    formatExactNumber(row.draftM, 2),
+    formatExactNumber(row.tonnes, decimalCount),
+    previousRow ? formatNumber(calculateTonnesPerCm(previousRow, row), 1) : BLANK_VALUE,
+  ];
+  return <Cells texts={texts} tone={tone} />;
+}
