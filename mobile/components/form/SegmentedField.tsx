@@ -8,7 +8,8 @@ import type { Option } from './OptionPicker';
 
 // Paper multiplies `roundness` by 5, and its 38 dp segments grow only with their label.
 const SEGMENT_THEME = { roundness: CONTROL_RADIUS / 5 };
-const LABEL_STYLE = { paddingVertical: 5 };
+// With four segments on a small phone, a label needs most of its segment's padding too.
+const LABEL_STYLE = { paddingVertical: 5, marginHorizontal: -12, maxWidth: '200%' } as const;
 const GROUP_STYLE = { backgroundColor: COLORS.surface, borderRadius: CONTROL_RADIUS };
 
 interface SegmentedFieldProps<Value extends string> {
