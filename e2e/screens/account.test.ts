@@ -140,6 +140,7 @@ describe('Profile', () => {
     await pressButton('Delete my account');
     await pressButton('Delete for good');
 
+    await screen.findByText('Your account is deleted');
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
     expect((await postLogin(account)).status).toBe(401);
   });

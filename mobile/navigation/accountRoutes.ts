@@ -5,6 +5,8 @@ export type AccountParamList = {
   SignIn: undefined;
   /** With a `code`, even an empty one, it opens on joining an organization. */
   CreateAccount: InvitationParams;
+  /** Create account, opened by an invitation link. */
+  Invitation: InvitationParams;
   SignInToJoin: InvitationParams;
   ForgotPassword: { email: string };
   ResetPassword: { email: string };

@@ -9,9 +9,10 @@ import { Stack } from './stack';
 export const authScreens = (
   <Stack.Group>
     <Stack.Screen name="SignIn" component={SignInScreen} options={{ headerShown: false }} />
+    <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
     {/* A form reads its parameters once, so a link with another code opens a new screen. */}
     <Stack.Screen
-      name="CreateAccount"
+      name="Invitation"
       component={CreateAccountScreen}
       getId={({ params }) => params.code}
     />

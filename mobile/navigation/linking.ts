@@ -55,7 +55,7 @@ export function createLinking(): SessionLinking {
     },
     signedOut: {
       ...commonOptions,
-      config: { initialRouteName: 'SignIn', screens: { CreateAccount: 'join' } },
+      config: { initialRouteName: 'SignIn', screens: { Invitation: 'join' } },
       filter: filterSignedOutUrl,
     },
   };

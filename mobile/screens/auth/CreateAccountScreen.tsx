@@ -33,7 +33,7 @@ const REFUSAL_TEXTS: RefusalTexts = {
 export function CreateAccountScreen({
   navigation,
   route: { params },
-}: StackScreenProps<'CreateAccount'>): ReactElement {
+}: StackScreenProps<'CreateAccount' | 'Invitation'>): ReactElement {
   const { publicHttp, session } = useAppServices();
   const [mode, setMode] = useState<SignUpMode>(params.code === undefined ? 'create' : 'join');
 
