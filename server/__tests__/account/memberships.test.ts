@@ -54,6 +54,23 @@ test('keeps the calling session, so a switch whose response is lost can be repea
   expect((await switchMembership(invitation.member.id)).status).toBe(200);
 });
 
+test('starts no session for a switch whose own session is revoked meanwhile', async () => {
+  await addMembership();
+  const revocation = await server.dependencies.pool.connect();
+  await revocation.query('BEGIN');
+  await revocation.query('DELETE FROM sessions WHERE member_id = $1', [owner.member.id]);
+  const { accessTokens } = server.dependencies;
+  const { issue } = accessTokens;
+  jest.spyOn(accessTokens, 'issue').mockImplementationOnce((sessionId) => {
+    revocation.query('COMMIT', () => revocation.release());
+    return issue(sessionId);
+  });
+
+  const response = await switchMembership(invitation.member.id);
+
+  expect(getRefusal(response)).toBe('401 invalid_access_token');
+});
+
 test('signs in to the last used membership', async () => {
   await addMembership();
   await switchMembership(invitation.member.id).expect(200);

@@ -1,7 +1,8 @@
-import { assertAdminRemains, type SessionResponse } from '@bargemark/domain';
+import { assertAdminRemains, DomainError, type SessionResponse } from '@bargemark/domain';
 import type { Pool } from 'pg';
 
-import { startSession } from '../auth/sessions';
+import type { Session } from '../auth/middleware';
+import { endSession, startSession } from '../auth/sessions';
 import type { Database } from '../database/pool';
 import { beginChange, withTransaction, type Change } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
@@ -9,7 +10,7 @@ import { NotFoundError } from '../errors';
 import { deactivateMember } from '../members/memberChanges';
 import { listCurrentMembers, renameMember } from '../members/queries';
 
-import { deleteUser, getUser, listUserMembers, updateUserName } from './queries';
+import { deleteUser, getUser, hasSession, listUserMembers, updateUserName } from './queries';
 
 /** Begins a change for each member of the account. The fixed lock order prevents deadlocks. */
 async function lockMemberships(
@@ -52,12 +53,17 @@ export function deleteAccount(pool: Pool, userId: string): Promise<void> {
  */
 export async function switchMembership(
   dependencies: Dependencies,
-  userId: string,
+  { id: sessionId, userId }: Session,
   memberId: string,
 ): Promise<SessionResponse> {
   const { pool } = dependencies;
   const members = await listUserMembers(pool, userId);
   const member = members.find(({ id, status }) => id === memberId && status === 'active');
   if (!member) throw new NotFoundError('membership', memberId);
-  return startSession(dependencies, await getUser(pool, userId), member);
+  const newSession = await startSession(dependencies, await getUser(pool, userId), member);
+  if (await hasSession(pool, sessionId)) return newSession;
+
+  // The calling session was revoked during this request, and must not leave a successor.
+  await endSession(pool, newSession.refreshToken);
+  throw new DomainError('invalid_access_token', 'access token was revoked during the request');
 }

@@ -1,7 +1,7 @@
 import type { Member, Membership } from '@bargemark/domain';
 import sql from 'sql-template-tag';
 
-import { queryOptionalRow, queryRow, queryRows, type Database } from '../database/pool';
+import { matchesRow, queryOptionalRow, queryRow, queryRows, type Database } from '../database/pool';
 import { MEMBER_COLUMNS } from '../members/queries';
 
 export interface User {
@@ -59,6 +59,11 @@ export function listUserMembers(database: Database, userId: string): Promise<Mem
       SELECT ${MEMBER_COLUMNS} FROM members WHERE user_id = ${userId}
       ORDER BY last_used_at DESC NULLS LAST`,
   );
+}
+
+/** The lock makes it wait for a revocation that has not committed yet. */
+export function hasSession(database: Database, id: string): Promise<boolean> {
+  return matchesRow(database, sql`SELECT FROM sessions WHERE id = ${id} FOR SHARE`);
 }
 
 export async function markMembershipUsed(database: Database, memberId: string): Promise<void> {

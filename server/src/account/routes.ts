@@ -71,7 +71,7 @@ export function createAccountRoutes(dependencies: Dependencies): Router {
 
   router.post('/account/switch', async (request, response) => {
     const { memberId } = parseInput(membershipSwitchSchema, request.body);
-    response.json(await switchMembership(dependencies, response.locals.session.userId, memberId));
+    response.json(await switchMembership(dependencies, response.locals.session, memberId));
   });
 
   router.put('/account/preferences', async (request, response) => {
