@@ -27,6 +27,7 @@ test.each([
   ['SMTP_URL', 'user:secret@mail.example.com'],
   ['PUBLIC_URL', 'surveys.example.com'],
   ['PORT', 'eighty'],
+  ['TRUST_PROXY', 'nginx'],
 ])('names an invalid %s without printing its value', (name, value) => {
   const parseInvalidConfig = () => parseConfig({ ...VARIABLES, [name]: value });
 

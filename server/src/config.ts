@@ -1,3 +1,4 @@
+import express from 'express';
 import { number, object, string, ValidationError, type StringSchema } from 'yup';
 
 const MIN_JWT_SECRET_LENGTH = 32;
@@ -26,6 +27,21 @@ function createUrlSchema(protocols: string[]): StringSchema<string> {
   );
 }
 
+/** Express reads a string as a list of addresses, so booleans and hop counts are converted. */
+function parseTrustProxy(text: string): Config['trustProxy'] {
+  if (text === 'true' || text === 'false') return text === 'true';
+  return /^\d+$/.test(text) ? Number(text) : text;
+}
+
+function isTrustProxySetting(text: string): boolean {
+  try {
+    express().set('trust proxy', parseTrustProxy(text));
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 const environmentSchema = object({
   DATABASE_URL: requiredSchema,
   JWT_SECRET: requiredSchema.min(MIN_JWT_SECRET_LENGTH),
@@ -38,14 +54,14 @@ const environmentSchema = object({
     .min(0)
     .max(MAX_PORT)
     .default(DEFAULT_PORT),
-  TRUST_PROXY: string().default('false'),
+  TRUST_PROXY: string()
+    .default('false')
+    .test(
+      'trustProxy',
+      '${path} must be true, false, a hop count or a list of addresses',
+      isTrustProxySetting,
+    ),
 });
-
-/** Express reads a string as a list of addresses, so booleans and hop counts are converted. */
-function parseTrustProxy(text: string): Config['trustProxy'] {
-  if (text === 'true' || text === 'false') return text === 'true';
-  return /^\d+$/.test(text) ? Number(text) : text;
-}
 
 /** Throws an error that names every missing or invalid variable of `environment`. */
 export function parseConfig(environment: Record<string, string | undefined>): Config {
