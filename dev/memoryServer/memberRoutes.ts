@@ -5,6 +5,7 @@ import {
   invitationResendSchema,
   memberFieldsSchema,
   parseInput,
+  pushTokenSchema,
   type Member,
 } from '@bargemark/domain';
 import { requireAdmin } from '@bargemark/server/src/auth/middleware';
@@ -78,6 +79,12 @@ export function createMemberRoutes(dependencies: MemoryDependencies): Router {
     if (member.status === 'removed') throw new NotFoundError('member', member.id);
     if (member.status === 'invited') sendInvitation(dependencies, member, invitationId);
     response.json(member);
+  });
+
+  // The app calls this after each sign-in, and would report a 404 as a crash. Nothing here sends
+  // push messages, so the token is not stored.
+  router.put('/account/push-token', (request, response) => {
+    response.json({ ...response.locals.member, ...parseInput(pushTokenSchema, request.body) });
   });
 
   return router;

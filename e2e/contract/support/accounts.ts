@@ -1,3 +1,4 @@
+import { TEST_PASSWORD } from '@bargemark/dev/seed/testLogins';
 import type { MemberFields } from '@bargemark/domain';
 import { createId } from '@bargemark/domain/__tests__/builders';
 import { createEmail, signUp } from '@bargemark/server/__tests__/support/accounts';
@@ -12,7 +13,8 @@ import type { ContractServer } from './servers';
  */
 export async function createAccount(server: ContractServer, overrides = {}) {
   const { body } = await signUp(server, overrides).expect(201);
-  return { ...body, email: body.member.email, api: createApiClient(server.url, body) };
+  const credentials = { email: body.member.email, password: TEST_PASSWORD };
+  return { ...body, ...credentials, api: createApiClient(server.url, body) };
 }
 
 export type Account = Awaited<ReturnType<typeof createAccount>>;
