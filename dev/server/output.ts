@@ -14,8 +14,8 @@ Test logins, with the password ${TEST_PASSWORD}
 ${logins.join('\n')}
 
 On a phone in the same network
-  Install a development build once: cd mobile && npx expo run:android --device --no-bundler
-  (run:ios for an iPhone). Then scan the QR code below.
+  Install a development build once: npm run android --workspace mobile -- --device
+  (npm run ios for an iPhone). Then scan the QR code below.
 
 In a browser
   npm run preview
