@@ -42,6 +42,8 @@ export type LinkFault = 'missing' | 'not_light' | 'other_barge' | 'not_submitted
 export interface ErrorDetails {
   /** `invalid_credentials`: the password is right, but every membership was removed. */
   hasNoMembership?: boolean;
+  /** `invalid_refresh_token`: the database was restored after the request's `cursor` was issued. */
+  isRestored?: boolean;
   /** `incomplete_survey` */
   missingFields?: RequiredField[];
   /** `draft_exceeds_depth` */

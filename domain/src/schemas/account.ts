@@ -53,6 +53,12 @@ export const signInSchema = createObjectSchema({
 
 export const refreshTokenSchema = createObjectSchema({ refreshToken: credentialSchema });
 
+/** `cursor` is the phone's last one from `GET /sync`. */
+export const refreshRequestSchema = createObjectSchema({
+  refreshToken: credentialSchema,
+  cursor: createTextSchema(MAX_CREDENTIAL_LENGTH).nullable(),
+});
+
 export const passwordResetRequestSchema = createObjectSchema({ email: emailSchema });
 
 export const passwordResetConfirmationSchema = createObjectSchema({

@@ -33,6 +33,15 @@ test('replaces the password', async () => {
   expect((await signIn(server, { ...account, password: NEW_PASSWORD })).status).toBe(200);
 });
 
+test('allows a sign-in at once after too many wrong passwords', async () => {
+  const wrongCredentials = { email: account.email, password: 'wrong' };
+  await Promise.all(Array.from({ length: 10 }, () => signIn(server, wrongCredentials)));
+
+  await confirmReset(account.email, await requestCode(account.email)).expect(204);
+
+  expect((await signIn(server, { ...account, password: NEW_PASSWORD })).status).toBe(200);
+});
+
 test('revokes every session', async () => {
   await confirmReset(account.email, await requestCode(account.email)).expect(204);
 

@@ -60,6 +60,27 @@ describe('sync rule 16', () => {
     const page = await pullPage(firm.surveyor, cursor);
     expect(page).toMatchObject({ requiresReset: true, isRestored: true, surveys: [survey] });
   });
+
+  test.each([
+    [false, 'sync_epoch = sync_epoch'],
+    [true, 'sync_epoch = DEFAULT'],
+    [true, 'change_sequence = change_sequence - 1'],
+  ])(
+    'refuses an unknown refresh token with isRestored %s after %s',
+    async (isRestored, assignment) => {
+      const { cursor } = await pullPage(firm.surveyor);
+      await server.query(`UPDATE organizations SET ${assignment} WHERE id = $1`, [firm.orgId]);
+
+      const response = await server.api
+        .post('/auth/refresh')
+        .send({ refreshToken: 'lost', cursor });
+
+      expect(response.body.error).toMatchObject({
+        code: 'invalid_refresh_token',
+        details: { isRestored },
+      });
+    },
+  );
 });
 
 test("resets for another member's cursor", async () => {

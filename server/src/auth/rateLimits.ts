@@ -56,6 +56,14 @@ export async function assertBelowRateLimit(
   if (usage?.remainingPoints === 0) throw createRefusal(limit, usage);
 }
 
+export async function resetRateLimit(
+  database: Database,
+  limit: RateLimit,
+  key: string,
+): Promise<void> {
+  await createLimiter(database, limit).delete(hashToken(key));
+}
+
 export async function deleteExpiredRateLimits(database: Database): Promise<void> {
   await database.query(sql`DELETE FROM rate_limits WHERE expire < ${Date.now()}`);
 }

@@ -2,6 +2,7 @@ import {
   parseInput,
   passwordResetConfirmationSchema,
   passwordResetRequestSchema,
+  refreshRequestSchema,
   refreshTokenSchema,
   signInSchema,
   signUpSchema,
@@ -9,11 +10,12 @@ import {
 import { Router, type Request } from 'express';
 
 import type { Dependencies } from '../dependencies';
+import { parseCursor } from '../sync/cursor';
 
 import { confirmPasswordReset, requestPasswordReset } from './passwords';
-import { consumeRateLimit, RATE_LIMITS } from './rateLimits';
+import { consumeRateLimit, RATE_LIMITS, resetRateLimit } from './rateLimits';
 import { endSession, refreshSession } from './sessions';
-import { signIn } from './signIn';
+import { buildSignInLimitKey, signIn } from './signIn';
 import { signUp } from './signUp';
 
 export function createAuthRoutes(dependencies: Dependencies): Router {
@@ -36,8 +38,9 @@ export function createAuthRoutes(dependencies: Dependencies): Router {
   });
 
   router.post('/auth/refresh', async (request, response) => {
-    const { refreshToken } = parseInput(refreshTokenSchema, request.body);
-    response.json({ accessToken: await refreshSession(dependencies, refreshToken) });
+    const body = parseInput(refreshRequestSchema, request.body);
+    const cursor = parseCursor(body.cursor ?? undefined);
+    response.json({ accessToken: await refreshSession(dependencies, body.refreshToken, cursor) });
   });
 
   router.post('/auth/logout', async (request, response) => {
@@ -57,6 +60,11 @@ export function createAuthRoutes(dependencies: Dependencies): Router {
     const body = parseInput(passwordResetConfirmationSchema, request.body);
     await countAccountRequest(request);
     await confirmPasswordReset(dependencies, body);
+    await resetRateLimit(
+      pool,
+      RATE_LIMITS.failedSignIns,
+      buildSignInLimitKey(body.email, request.ip),
+    );
     response.sendStatus(204);
   });
 

@@ -5,6 +5,8 @@ import { markMembershipUsed, type User } from '../account/queries';
 import { withChange } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { clearPushToken } from '../members/queries';
+import type { Cursor } from '../sync/cursor';
+import { isCursorKnown } from '../sync/queries';
 
 import {
   deleteSessionByToken,
@@ -31,11 +33,16 @@ export async function startSession(
 export async function refreshSession(
   { accessTokens, pool }: Dependencies,
   refreshToken: string,
+  cursor: Cursor | null = null,
 ): Promise<string> {
   const session = await findSessionByToken(pool, hashToken(refreshToken));
-  if (!session)
-    throw new DomainError('invalid_refresh_token', 'refreshToken is unknown or revoked');
-  return accessTokens.issue(session.id);
+  if (session) return accessTokens.issue(session.id);
+
+  // A restore also loses recent sessions, whose phones must keep their surveys (sync rule 16).
+  const isRestored = cursor !== null && !(await isCursorKnown(pool, cursor));
+  throw new DomainError('invalid_refresh_token', 'refreshToken is unknown or revoked', {
+    isRestored,
+  });
 }
 
 /** Clears the push tokens that the devices of `sessions` registered, and no other device's. */

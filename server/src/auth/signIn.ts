@@ -8,13 +8,17 @@ import { acceptInvitation } from '../invitations/acceptInvitation';
 import { assertBelowRateLimit, consumeRateLimit, RATE_LIMITS } from './rateLimits';
 import { startSession } from './sessions';
 
+export function buildSignInLimitKey(email: string, ipAddress: string | undefined): string {
+  return `${email} ${ipAddress}`;
+}
+
 /** Returns the account with these credentials. A failure counts as a failed sign-in. */
 export async function verifyCredentials(
   { passwordHasher, pool }: Dependencies,
   { email, password }: Pick<SignInRequest, 'email' | 'password'>,
   ipAddress: string | undefined,
 ): Promise<User> {
-  const limitKey = `${email} ${ipAddress}`;
+  const limitKey = buildSignInLimitKey(email, ipAddress);
   await assertBelowRateLimit(pool, RATE_LIMITS.failedSignIns, limitKey);
 
   const user = await findUserByEmail(pool, email);

@@ -3,15 +3,28 @@ import sql, { join, type Sql } from 'sql-template-tag';
 
 import { isBargeVisible } from '../barges/queries';
 import { isClientVisible } from '../clients/queries';
-import { queryRows, type Database } from '../database/pool';
+import { matchesRow, queryRows, type Database } from '../database/pool';
 import { isChangedIn, type SequenceRange } from '../database/sequenceRange';
 import { isMemberVisible } from '../members/queries';
 import { isSurveyVisible } from '../surveys/visibility';
+
+import type { Cursor } from './cursor';
 
 export interface ChangeSize {
   sequence: number;
   /** The size of the record's JSON column; null for a record without one. */
   byteCount: number | null;
+}
+
+/** Returns whether the database holds every change that `cursor` covers. */
+export function isCursorKnown(
+  database: Database,
+  { syncEpoch, sequence }: Cursor,
+): Promise<boolean> {
+  return matchesRow(
+    database,
+    sql`SELECT FROM organizations WHERE sync_epoch::text = ${syncEpoch} AND change_sequence >= ${sequence}`,
+  );
 }
 
 /** Returns the sizes of the member's first `limit` changed records, without reading the records. */
