@@ -27,14 +27,14 @@ export function postSignIn(http: HttpClient, body: SignInRequest): Promise<Sessi
 
 export function postRefresh(
   http: HttpClient,
-  refreshToken: string,
+  body: { refreshToken: string; cursor: string | null },
   signal: AbortSignal,
 ): Promise<{ accessToken: string }> {
   return http.sendRequest({
     kind: 'interactive',
     method: 'POST',
     path: '/auth/refresh',
-    body: { refreshToken },
+    body,
     signal,
     isValidResponse: hasBodyKeys('accessToken'),
   });

@@ -69,8 +69,11 @@ const INITIAL_SCHEMA = `
 
   CREATE TABLE conflict_copy (id TEXT PRIMARY KEY, record TEXT NOT NULL);
 
-  -- The member's own surveys from before a server restore, held until the full pull ends.
-  CREATE TABLE pre_restore_survey (id TEXT PRIMARY KEY, record TEXT NOT NULL);
+  -- Own surveys from before a reset that the server may lack, held until the full pull ends.
+  CREATE TABLE held_survey (record TEXT NOT NULL);
+
+  -- The last activity report of each grouping, for use offline.
+  CREATE TABLE activity_report (group_by TEXT PRIMARY KEY, record TEXT NOT NULL);
 
   CREATE TABLE photo_file (sha256 TEXT PRIMARY KEY);
 

@@ -74,14 +74,23 @@ export function listPhotoUploads(
   return selectItems(reader, `record_id = ? AND kind = 'photo.upload'`, [surveyId]);
 }
 
-/** Returns whether an item queued after `entry` references the record of `entry`. */
-export async function hasLaterReference(reader: SqlReader, entry: OutboxEntry): Promise<boolean> {
-  const rows = await reader.selectRows(
-    `SELECT 1 FROM outbox_item, json_each(referenced_ids) AS reference
-     WHERE reference.value = ? AND sequence > (SELECT sequence FROM outbox_item WHERE id = ?)`,
-    [entry.recordId, entry.id],
+/** Moves the items of each record that references `recordId` to the end, in their order. */
+export async function moveReferencingItemsToEnd(
+  transaction: Transaction,
+  recordId: string,
+): Promise<void> {
+  const rows = await transaction.selectRows<{ id: string }>(
+    `SELECT id FROM outbox_item
+     WHERE record_id IN (SELECT record_id FROM outbox_item, json_each(referenced_ids) WHERE value = ?)
+     ORDER BY sequence`,
+    [recordId],
   );
-  return rows.length > 0;
+  for (const { id } of rows) {
+    await transaction.runStatement(
+      'UPDATE outbox_item SET sequence = (SELECT max(sequence) + 1 FROM outbox_item) WHERE id = ?',
+      [id],
+    );
+  }
 }
 
 export async function insertOutboxItem(

@@ -25,7 +25,7 @@ export async function deleteUnusedPhotoFiles(transaction: Transaction): Promise<
   const rows = await transaction.selectRows<{ sha256: string }>(`
     DELETE FROM photo_file WHERE sha256 NOT IN (
       SELECT value ->> 'sha256' FROM survey, json_each(record, '$.photos')
-      UNION SELECT value ->> 'sha256' FROM pre_restore_survey, json_each(record, '$.photos')
+      UNION SELECT value ->> 'sha256' FROM held_survey, json_each(record, '$.photos')
       UNION SELECT value ->> 'sha256' FROM conflict_copy, json_each(record, '$.fields.photos')
     ) RETURNING sha256`);
   return rows.map((row) => row.sha256);

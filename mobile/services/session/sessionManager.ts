@@ -33,8 +33,11 @@ export interface SessionManager {
   restoreSession: () => Promise<void>;
   /** Starts the session in `response`. An open session ends first, as at sign-out. */
   startSession: (response: SessionResponse) => Promise<void>;
+  /** Also leaves the `unreadable` state, without deleting any database. */
   signOut: () => Promise<void>;
 }
+
+const SIGNED_OUT_STATE: SessionState = { status: 'signedOut', wasRevoked: false };
 
 export function createSessionManager(device: Device, publicHttp: HttpClient): SessionManager {
   const store = createStore<SessionState>(() => ({ status: 'loading' }));
@@ -60,8 +63,10 @@ export function createSessionManager(device: Device, publicHttp: HttpClient): Se
         runWhileOpen(storedSession, () =>
           writeStoredSession(device, { ...storedSession, accessToken }),
         ),
-      onRevoked: () =>
-        runWhileOpen(storedSession, () => endSession({ status: 'signedOut', wasRevoked: true })),
+      onRevoked: (isRestored) =>
+        runWhileOpen(storedSession, () =>
+          endSession({ status: 'signedOut', wasRevoked: true }, isRestored),
+        ),
     });
   }
 
@@ -70,7 +75,7 @@ export function createSessionManager(device: Device, publicHttp: HttpClient): Se
     store.setState({ status: 'signedIn', context: openedSession.context }, true);
   }
 
-  async function endSession(nextState: SessionState): Promise<void> {
+  async function endSession(nextState: SessionState, isRestored = false): Promise<void> {
     if (!session) return;
     const { context, storedSession } = session;
 
@@ -81,7 +86,7 @@ export function createSessionManager(device: Device, publicHttp: HttpClient): Se
 
     // Signing out works offline: the only copy of the token is already deleted.
     postSignOut(publicHttp, storedSession.refreshToken).catch(() => undefined);
-    await deleteSyncedData(context);
+    await deleteSyncedData(context, isRestored).catch(device.crashReporter.reportError);
     await context.database.close();
   }
 
@@ -91,7 +96,7 @@ export function createSessionManager(device: Device, publicHttp: HttpClient): Se
       const storedSession = await readStoredSession(device);
       if (storedSession) publishSession(await openSession(storedSession));
       else if (store.getState().status !== 'signedOut') {
-        store.setState({ status: 'signedOut', wasRevoked: false }, true);
+        store.setState(SIGNED_OUT_STATE, true);
       }
     } catch (error) {
       device.crashReporter.reportError(error);
@@ -111,15 +116,21 @@ export function createSessionManager(device: Device, publicHttp: HttpClient): Se
       await writeStoredSession(device, storedSession);
       publishSession(openedSession);
     } catch (error) {
-      if (!session) store.setState({ status: 'signedOut', wasRevoked: false }, true);
+      if (!session) store.setState(SIGNED_OUT_STATE, true);
       throw error;
     }
+  }
+
+  async function signOut(): Promise<void> {
+    if (session) return endSession(SIGNED_OUT_STATE);
+    await deleteStoredSession(device).catch(device.crashReporter.reportError);
+    store.setState(SIGNED_OUT_STATE, true);
   }
 
   return {
     store,
     restoreSession: () => mutex.runExclusive(restoreSession),
     startSession: (response) => mutex.runExclusive(() => startSession(response)),
-    signOut: () => mutex.runExclusive(() => endSession({ status: 'signedOut', wasRevoked: false })),
+    signOut: () => mutex.runExclusive(signOut),
   };
 }

@@ -9,8 +9,8 @@ import {
 import type { SqlReader, Transaction } from '../../core/database/database';
 import {
   deleteOutboxItems,
-  hasLaterReference,
   listRecordChanges,
+  moveReferencingItemsToEnd,
 } from '../../core/database/outbox';
 import type { OutboxItem, SurveyChange } from '../../core/database/outboxTypes';
 import { findRecord } from '../../core/database/records';
@@ -33,9 +33,14 @@ async function findReplaceableSave(
   surveyId: string,
 ): Promise<OutboxItem<SurveyChange> | null> {
   const lastChange = (await listRecordChanges(reader, 'survey', surveyId)).at(-1);
-  if (lastChange?.kind !== 'survey.save' || lastChange.attempts > 0) return null;
-  // The replacement goes to the end of the queue, where a survey that links here would overtake it.
-  return (await hasLaterReference(reader, lastChange)) ? null : lastChange;
+  if (lastChange?.kind !== 'survey.save') return null;
+  // The server may have applied any other attempted item.
+  return lastChange.attempts === 0 || lastChange.lastError ? lastChange : null;
+}
+
+function getReferenceIds(action: SurveyAction, storedSurvey: Survey | null): ReferenceIds {
+  if (action.kind === 'survey.save') return action.payload;
+  return storedSurvey && action.kind !== 'survey.delete' ? storedSurvey : NO_REFERENCE_IDS;
 }
 
 /** Applies `action` to the stored survey, queues it, and returns the survey's next state. */
@@ -50,8 +55,7 @@ export async function queueSurveyCommand(
     action.kind === 'survey.save' ? await findReplaceableSave(transaction, surveyId) : null;
   const version = replacedSave?.version ?? storedSurvey?.version ?? 0;
 
-  const referenceIds =
-    action.kind === 'survey.save' ? action.payload : (storedSurvey ?? NO_REFERENCE_IDS);
+  const referenceIds = getReferenceIds(action, storedSurvey);
   const envelope = createEnvelope(context, [
     referenceIds.clientId,
     referenceIds.bargeId,
@@ -73,6 +77,8 @@ export async function queueSurveyCommand(
     { ...envelope, ...command, entity: 'survey', recordId: surveyId },
     survey,
   );
+  // The save that creates a survey must stay ahead of the surveys that link to it.
+  if (version === 0) await moveReferencingItemsToEnd(transaction, surveyId);
   await reconcilePhotoUploads(transaction, context, surveyId);
   return survey;
 }

@@ -1,7 +1,8 @@
-import type { SurveyFields } from '@bargemark/domain';
+import { DomainError, type SurveyFields } from '@bargemark/domain';
 
 import type { Transaction } from '../../core/database/database';
 import { filterStoredPhotos } from '../../core/database/photoFiles';
+import { getPullState } from '../../core/database/pullState';
 import { findRecord } from '../../core/database/records';
 import type { SyncContext } from '../memberContext';
 
@@ -18,6 +19,11 @@ export async function recoverFields(
   surveyId: string,
   fields: SurveyFields,
 ): Promise<void> {
+  // Until a full pull ends, a record that is missing here may still exist on the server.
+  if ((await getPullState(transaction)).completedAt === null) {
+    throw new DomainError('service_unavailable', `survey ${surveyId} needs a finished full pull`);
+  }
+
   const { client, barge, linkedSurvey } = await getSurveyReferences(transaction, surveyId, fields);
   const storedSurvey = await findRecord(transaction, 'survey', surveyId);
   const availablePhotos = [

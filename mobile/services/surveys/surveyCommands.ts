@@ -1,9 +1,11 @@
-import type { Survey, SurveyFields } from '@bargemark/domain';
+import { canEditSurvey, type Survey, type SurveyFields } from '@bargemark/domain';
 
 import { findRecord } from '../../core/database/records';
 import type { MemberContext } from '../memberContext';
+import { getMembership } from '../organization/membership';
 import { writeAndSync } from '../sync/queueChange';
 import { createConflictCopy } from '../sync/revertChanges';
+import { unblockDeletion } from '../sync/unblockDeletion';
 
 import { queueSurveyCommand, type SurveyAction } from './queueSurveyCommand';
 import { listDependentSurveys } from './surveyQueries';
@@ -54,11 +56,13 @@ export async function changeSurveyStatus(
   });
 }
 
-/** Deletes the draft `displayedSurvey`, after unlinking the surveys that use it as light survey. */
+/** Deletes the draft `displayedSurvey`, after unlinking the editable surveys that link to it. */
 export async function deleteDraft(context: MemberContext, displayedSurvey: Survey): Promise<void> {
   await writeAndSync(context, async (transaction) => {
     await assertDisplayedRevision(transaction, displayedSurvey);
+    const { member } = await getMembership(transaction, context.memberId);
     for (const survey of await listDependentSurveys(transaction, displayedSurvey.id)) {
+      if (!canEditSurvey(member, survey)) continue;
       await queueSurveyCommand(transaction, context, survey.id, {
         kind: 'survey.save',
         payload: { ...survey, linkedSurveyId: null },
@@ -68,5 +72,6 @@ export async function deleteDraft(context: MemberContext, displayedSurvey: Surve
       kind: 'survey.delete',
       payload: {},
     });
+    await unblockDeletion(transaction, displayedSurvey.id);
   });
 }

@@ -14,7 +14,7 @@ import {
 import type { OutboxEntry, OutboxItem } from '../../core/database/outboxTypes';
 import type { Entity, EntityRecords } from '../../core/database/records';
 import { updateServerCopy } from '../../core/database/serverCopies';
-import { isTransientError, NetworkError } from '../../core/http/errors';
+import { hasErrorCode, isTransientError, NetworkError } from '../../core/http/errors';
 import type { SyncContext } from '../memberContext';
 
 import { storeRemoteKey } from './photoUploads';
@@ -22,8 +22,15 @@ import { getRemainingDelayMs, getRetryDelayMs } from './retrySchedule';
 import { moveChangesToConflictCopy, revertToServerCopy } from './revertChanges';
 import { sendChange, sendPhoto } from './sendItem';
 import { filterSendableEntries } from './sendOrder';
+import { unblockDeletion } from './unblockDeletion';
 
-async function findDueEntry({ database, device }: SyncContext): Promise<OutboxEntry | undefined> {
+/** The changes that have nothing left to do once the server no longer has their record. */
+const KINDS_SETTLED_BY_NOT_FOUND: OutboxEntry['kind'][] = ['survey.delete', 'notification.read'];
+
+export async function findDueEntry({
+  database,
+  device,
+}: SyncContext): Promise<OutboxEntry | undefined> {
   const entries = filterSendableEntries(await database.read(listOutboxEntries));
   const nowMs = device.clock.getCurrentTime().getTime();
   return entries.find((entry) => getRemainingDelayMs(entry.nextAttemptAt, nowMs) === 0);
@@ -76,8 +83,11 @@ async function storeFailure(
   if (conflictingSurvey) {
     await updateServerCopy(transaction, 'survey', item.recordId, conflictingSurvey);
     await moveChangesToConflictCopy(transaction, context, item.recordId);
+  } else if (hasErrorCode(error, 'not_found') && KINDS_SETTLED_BY_NOT_FOUND.includes(item.kind)) {
+    await storeAcceptedChange(transaction, context, item, null);
   } else if (error instanceof DomainError && !isTransientError(error)) {
     await setLastError(transaction, item.id, error);
+    if (item.kind === 'survey.save') await unblockDeletion(transaction, item.recordId);
   } else {
     const nowMs = context.device.clock.getCurrentTime().getTime();
     await setNextAttemptTime(transaction, item.id, nowMs + getRetryDelayMs(item.attempts));
@@ -100,10 +110,10 @@ async function deliverItem(context: SyncContext, item: OutboxItem): Promise<void
 }
 
 /**
- * Sends every due item. It stops at the first network failure and resolves to `interrupted`,
- * because the remaining items would each wait for their own timeout.
+ * Sends every due item. It stops at the first network failure, because the remaining items would
+ * each wait for their own timeout.
  */
-export async function pushDueItems(context: SyncContext): Promise<'finished' | 'interrupted'> {
+export async function pushDueItems(context: SyncContext): Promise<void> {
   for (let entry = await findDueEntry(context); entry; entry = await findDueEntry(context)) {
     const item = await claimItem(context, entry.id);
     if (!item) continue;
@@ -114,9 +124,8 @@ export async function pushDueItems(context: SyncContext): Promise<'finished' | '
       await settleItem(context, item, (transaction) =>
         storeFailure(transaction, context, item, error),
       );
-      if (error instanceof NetworkError) return 'interrupted';
+      if (error instanceof NetworkError) return;
       if (!(error instanceof DomainError)) context.device.crashReporter.reportError(error);
     }
   }
-  return 'finished';
 }

@@ -2,6 +2,7 @@ import { pickSurveyFields, type SurveyFields } from '@bargemark/domain';
 
 import { insertConflictCopy } from '../../core/database/conflictCopies';
 import type { Transaction } from '../../core/database/database';
+import { deleteHeldSurvey } from '../../core/database/heldSurveys';
 import { deleteOutboxItems, listRecordChanges } from '../../core/database/outbox';
 import type { SurveyChange } from '../../core/database/outboxTypes';
 import { findRecord, type Entity } from '../../core/database/records';
@@ -60,5 +61,7 @@ export async function moveChangesToConflictCopy(
   if (fields) {
     await createConflictCopy(transaction, context, { surveyId, fields, command: changes.at(-1) });
   }
+  // The copy follows from the state that the changes were made on, so that needs no second copy.
+  if (changes[0]) await deleteHeldSurvey(transaction, surveyId, changes[0].version);
   await revertToServerCopy(transaction, context, 'survey', surveyId);
 }

@@ -14,7 +14,7 @@ import type { SyncContext } from '../memberContext';
 import { getMembership } from '../organization/membership';
 
 import { reconcilePhotoUploads } from './photoUploads';
-import { deleteSyncedRecords, holdPreRestoreSurveys, releasePreRestoreSurveys } from './reset';
+import { deleteSyncedRecords, releaseHeldSurveys } from './reset';
 
 async function storeRecords<E extends Entity>(
   transaction: Transaction,
@@ -43,12 +43,15 @@ async function storeDeletion(transaction: Transaction, { entity, id }: Deletion)
 async function resetSyncedRecords(
   transaction: Transaction,
   { memberId }: SyncContext,
-  page: SyncPage,
+  { isRestored }: SyncPage,
 ): Promise<void> {
-  if (page.isRestored) await holdPreRestoreSurveys(transaction, memberId);
   // The screens need the member and the organization until a later page replaces them.
   const { member } = await getMembership(transaction, memberId);
-  await deleteSyncedRecords(transaction, [member.id, member.orgId]);
+  await deleteSyncedRecords(transaction, {
+    memberId,
+    isRestored,
+    keptIds: [member.id, member.orgId],
+  });
 }
 
 /** Reconciles the surveys that have queued uploads, and own surveys whose files the server lacks. */
@@ -88,7 +91,7 @@ export async function storePage(
   for (const deletion of page.deletions) await storeDeletion(transaction, deletion);
   await reconcilePagePhotos(transaction, context, page);
 
-  if (!page.hasMore) await releasePreRestoreSurveys(transaction, context);
+  if (!page.hasMore) await releaseHeldSurveys(transaction, context);
   const completedAt = page.hasMore
     ? (await getPullState(transaction)).completedAt
     : context.device.clock.getCurrentTime().toISOString();

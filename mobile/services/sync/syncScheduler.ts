@@ -6,7 +6,7 @@ import { isTransientError, NetworkError } from '../../core/http/errors';
 import type { SyncContext } from '../memberContext';
 
 import { pullChanges } from './pull';
-import { pushDueItems } from './push';
+import { findDueEntry, pushDueItems } from './push';
 import { getRemainingDelayMs } from './retrySchedule';
 import { filterSendableEntries } from './sendOrder';
 
@@ -57,13 +57,13 @@ export function createSyncScheduler(context: SyncContext): SyncScheduler {
 
   async function runSync(scope: 'due' | 'all'): Promise<void> {
     if (scope === 'all') await database.write(clearNextAttemptTimes);
-    const pushOutcome = await pushDueItems(context);
+    await pushDueItems(context);
     await scheduleRetry();
     await pullChanges(context, (pulledSurveyCount) =>
       statusStore.setState({ pulledSurveyCount, failure: null }),
     );
-    // The pull shows that the connection works, so the items behind the failed one go now.
-    if (pushOutcome === 'interrupted') requestedScope ??= 'due';
+    // The connection works, so items behind a failed one and uploads that the pull queued go now.
+    if (await findDueEntry(context)) requestedScope ??= 'due';
   }
 
   async function runRequestedSyncs(): Promise<void> {
