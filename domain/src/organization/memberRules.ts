@@ -30,19 +30,17 @@ export function assertAdminRemains(members: MemberState[]): void {
 }
 
 /** One address may hold several roles in an organization, but each of them only once. */
-function assertUniqueAccess(
+export function hasDuplicateMember(
   { email, role, clientId }: MemberFields,
   otherMembers: MemberState[],
-): void {
-  const hasDuplicate = otherMembers.some(
+): boolean {
+  return otherMembers.some(
     (other) =>
       other.status !== 'removed' &&
       other.email === email &&
       other.role === role &&
       other.clientId === clientId,
   );
-  if (!hasDuplicate) return;
-  throw new DomainError('email_in_use', 'another member has this email, role and clientId');
 }
 
 /**
@@ -68,7 +66,9 @@ export function assertMemberChange(
         referenceField: 'clientId',
       });
     }
-    assertUniqueAccess(member, otherMembers);
+    if (hasDuplicateMember(member, otherMembers)) {
+      throw new DomainError('email_in_use', 'another member has this email, role and clientId');
+    }
   }
   assertAdminRemains([member, ...otherMembers]);
 }
