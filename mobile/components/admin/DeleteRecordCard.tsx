@@ -5,7 +5,7 @@ import type { ClosingAction } from '../../hooks/useClosingAction';
 import { useMemberContext } from '../../hooks/useServices';
 import { deleteBarge } from '../../services/organization/bargeCommands';
 import { deleteClient } from '../../services/organization/clientCommands';
-import { assertUnused } from '../../services/organization/recordQueries';
+import { assertDeletable } from '../../services/organization/recordQueries';
 import { LinkRow } from '../ui/LinkRow';
 import { RowCard } from '../ui/RowCard';
 
@@ -26,7 +26,7 @@ export function DeleteRecordCard({
 
   const deletion = useAction(async () => {
     // Nobody should confirm a deletion only to learn that it is impossible.
-    await context.database.read((reader) => assertUnused(reader, entity, record.id));
+    await context.database.read((reader) => assertDeletable(reader, entity, record.id));
     onAction({
       confirmation: {
         title: `Delete this ${entity}?`,

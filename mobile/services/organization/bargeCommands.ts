@@ -11,7 +11,7 @@ import { writeAndSync } from '../sync/queueChange';
 
 import { createRecordKeys } from './createRecordKeys';
 import { queueAdminChange } from './queueAdminChange';
-import { assertUnused, requireRecord } from './recordQueries';
+import { assertDeletable, requireRecord } from './recordQueries';
 
 /** Updates the barge `bargeId`, or creates one if it is null. Resolves to the barge's id. */
 export function saveBarge(
@@ -53,7 +53,7 @@ export function saveBargeTable(
 
 export function deleteBarge(context: MemberContext, bargeId: string): Promise<void> {
   return writeAndSync(context, async (transaction) => {
-    await assertUnused(transaction, 'barge', bargeId);
+    await assertDeletable(transaction, 'barge', bargeId);
     await queueAdminChange(
       transaction,
       context,

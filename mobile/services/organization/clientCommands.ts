@@ -5,7 +5,7 @@ import { writeAndSync } from '../sync/queueChange';
 
 import { createRecordKeys } from './createRecordKeys';
 import { queueAdminChange } from './queueAdminChange';
-import { assertUnused, listPendingRecordIds, requireRecord } from './recordQueries';
+import { assertDeletable, listPendingRecordIds, requireRecord } from './recordQueries';
 
 /** Updates the client `clientId`, or creates one if it is null. Resolves to the client's id. */
 export function saveClient(
@@ -30,7 +30,7 @@ export function saveClient(
 
 export function deleteClient(context: MemberContext, clientId: string): Promise<void> {
   return writeAndSync(context, async (transaction) => {
-    await assertUnused(transaction, 'client', clientId);
+    await assertDeletable(transaction, 'client', clientId);
     // The client may be unused only because of a queued change to one of its approvers.
     const referencedIds = await listPendingRecordIds(transaction);
     await queueAdminChange(

@@ -1,4 +1,4 @@
-import type { Member, MemberFields } from '@bargemark/domain';
+import type { Member } from '@bargemark/domain';
 
 import type { SqlReader } from '../../core/database/database';
 import { selectRecords } from '../../core/database/records';
@@ -14,17 +14,4 @@ export function listMembers(reader: SqlReader): Promise<Member[]> {
 
 export function isActiveAdmin({ role, status }: Member): boolean {
   return role === 'admin' && status === 'active';
-}
-
-/** Returns whether a current member other than `memberId` has the normalized `fields`. */
-export function hasDuplicateMember(
-  members: Member[],
-  memberId: string | null,
-  { email, role, clientId }: MemberFields,
-): boolean {
-  return members
-    .filter((member) => member.id !== memberId && member.status !== 'removed')
-    .some(
-      (member) => member.email === email && member.role === role && member.clientId === clientId,
-    );
 }

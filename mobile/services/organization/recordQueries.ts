@@ -1,11 +1,9 @@
-import { DomainError, type ErrorDetails } from '@bargemark/domain';
+import { assertUnused, DomainError, type RecordUsage } from '@bargemark/domain';
 
 import type { SqlReader } from '../../core/database/database';
 import { buildSyncStateSql } from '../../core/database/outbox';
 import type { SyncState } from '../../core/database/outboxTypes';
 import { findRecord, type Entity, type EntityRecords } from '../../core/database/records';
-
-type RecordUsage = NonNullable<ErrorDetails['usage']>;
 
 export async function requireRecord<E extends Entity>(
   reader: SqlReader,
@@ -32,7 +30,7 @@ export async function listPendingRecordIds(reader: SqlReader): Promise<string[]>
 }
 
 /** Throws `record_in_use` if a survey or a current member references the record. */
-export async function assertUnused(
+export async function assertDeletable(
   reader: SqlReader,
   entity: 'client' | 'barge',
   id: string,
@@ -44,6 +42,5 @@ export async function assertUnused(
         WHERE record ->> 'clientId' = ? AND record ->> 'status' <> 'removed') AS memberCount`,
     [id, id],
   );
-  if (!usage || usage.surveyCount + usage.memberCount === 0) return;
-  throw new DomainError('record_in_use', `${entity} ${id} is in use`, { usage });
+  if (usage) assertUnused(entity, id, usage);
 }

@@ -6,7 +6,6 @@ import { RowCard } from '../../../components/ui/RowCard';
 import type { ClosingAction } from '../../../hooks/useClosingAction';
 import { useMemberContext } from '../../../hooks/useServices';
 import { removeMember, resendInvitation } from '../../../services/organization/memberCommands';
-import { getMemberName } from '../memberTexts';
 
 interface MemberActionsProps {
   member: Member;
@@ -15,11 +14,11 @@ interface MemberActionsProps {
   onAction: (action: ClosingAction) => void;
 }
 
-function describeRemoval({ status }: Member, isOwnMembership: boolean): string {
+function describeRemoval(member: Member, isOwnMembership: boolean): string {
   if (isOwnMembership) return 'You will be signed out, and only another admin can restore you.';
-  return status === 'invited'
-    ? 'The invitation code stops working.'
-    : 'They are signed out. Their surveys and signatures stay, and you can restore them later.';
+  return member.status === 'invited'
+    ? `The invitation code for ${member.email} stops working.`
+    : `${member.name} is signed out. Their surveys and signatures stay, and you can restore them later.`;
 }
 
 export function MemberActions({
@@ -40,7 +39,7 @@ export function MemberActions({
   function handleRemove(): void {
     onAction({
       confirmation: {
-        title: `Remove ${isOwnMembership ? 'yourself' : getMemberName(member)}?`,
+        title: `Remove ${isOwnMembership ? 'yourself' : 'this member'}?`,
         message: describeRemoval(member, isOwnMembership),
         confirmLabel: 'Remove',
       },

@@ -1,4 +1,10 @@
-import { memberFieldsSchema, type Member, type MemberFields, type Role } from '@bargemark/domain';
+import {
+  hasDuplicateMember,
+  memberFieldsSchema,
+  type Member,
+  type MemberFields,
+  type Role,
+} from '@bargemark/domain';
 import { FormikProvider, useFormik, type FormikErrors } from 'formik';
 import type { ReactElement } from 'react';
 
@@ -15,7 +21,7 @@ import { useClosingAction } from '../../../hooks/useClosingAction';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useMemberContext, useMembership } from '../../../hooks/useServices';
 import { saveMember } from '../../../services/organization/memberCommands';
-import { hasDuplicateMember, listMembers } from '../../../services/organization/memberQueries';
+import { listMembers } from '../../../services/organization/memberQueries';
 import { validateForm } from '../../../utils/validateForm';
 import { getMemberName, ROLE_OPTIONS } from '../memberTexts';
 
@@ -54,7 +60,8 @@ export function MemberForm({ member, initialRole = 'surveyor' }: MemberFormProps
 
   function validateFields(fields: MemberFields): FormikErrors<MemberFields> {
     const normalizedFields = memberFieldsSchema.cast(fields, { assert: false });
-    return hasDuplicateMember(members, memberId, normalizedFields)
+    const otherMembers = members.filter(({ id }) => id !== memberId);
+    return hasDuplicateMember(normalizedFields, otherMembers)
       ? { role: 'This e-mail address already has this role.' }
       : validateForm(memberFieldsSchema, fields);
   }
