@@ -127,6 +127,14 @@ describe('a workbook', () => {
     expect(result).toMatchObject({ problems: [{ code: 'unreadable_cell', rowNumber: 5, text }] });
   });
 
+  test('with a sheet of more than 20,000 rows is refused', async () => {
+    const workbook = buildWorkbook({ Log: Array.from({ length: 20_001 }, () => [1]) });
+
+    const source = await readBytes(await serializeWorkbook(workbook));
+
+    expect(source).toEqual({ fault: 'sheet_too_long' });
+  });
+
   test('opens on its longest sheet', async () => {
     const workbook = buildWorkbook({ Cover: [['Measurement certificate']], Table: CELL_ROWS });
 

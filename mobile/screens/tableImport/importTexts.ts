@@ -1,7 +1,10 @@
-import { LIMITS, type ImportProblem } from '@bargemark/domain';
+import { formatNumber, LIMITS, type ImportProblem } from '@bargemark/domain';
 
 import type { SourceFault } from '../../services/tableImport/readTableSource';
-import { UNCALCULATED_FORMULA_TEXT } from '../../services/tableImport/readWorkbook';
+import {
+  MAX_SHEET_ROW_COUNT,
+  UNCALCULATED_FORMULA_TEXT,
+} from '../../services/tableImport/readWorkbook';
 import { describeRowProblem, ROW_FIELD_LABELS } from '../../utils/formatTable';
 
 const MAX_FILE_MEGABYTES = LIMITS.importFileBytes / 2 ** 20;
@@ -11,6 +14,7 @@ const SUPPORTED_UNITS = { draftM: 'metres or centimetres', tonnes: 'tonnes or cu
 
 export const SOURCE_FAULT_TEXTS: Record<SourceFault, string> = {
   too_large: `This is larger than ${MAX_FILE_MEGABYTES} MB. Copy the two columns of the table into a file of their own.`,
+  sheet_too_long: `A sheet has more than ${formatNumber(MAX_SHEET_ROW_COUNT, 0)} rows. Copy the two columns of the table into a file of their own.`,
   legacy_workbook:
     'This is an old .xls workbook, or it has a password. Save it as .xlsx without a password, or as CSV.',
   unreadable_workbook:

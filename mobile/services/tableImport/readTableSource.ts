@@ -2,7 +2,7 @@ import { LIMITS, parseTableText } from '@bargemark/domain';
 
 import type { PickedDocument } from '../../core/device/documents';
 
-import { readWorkbook, type TableSheet } from './readWorkbook';
+import { readWorkbook, type TableSheet, type WorkbookFault } from './readWorkbook';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 // Both an XLS file and an encrypted XLSX file are compound files.
@@ -16,12 +16,7 @@ export interface TableSource {
 }
 
 export type SourceFault =
-  | 'too_large'
-  | 'legacy_workbook'
-  | 'unreadable_workbook'
-  | 'not_text'
-  | 'empty_file'
-  | 'empty_clipboard';
+  'too_large' | 'legacy_workbook' | WorkbookFault | 'not_text' | 'empty_file' | 'empty_clipboard';
 
 export type SourceResult = { source: TableSource } | { fault: SourceFault };
 
@@ -52,5 +47,5 @@ export async function readTableFile(document: PickedDocument): Promise<SourceRes
   }
 
   const sheets = await readWorkbook(bytes);
-  return sheets ? createSource(document.fileName, sheets) : { fault: 'unreadable_workbook' };
+  return Array.isArray(sheets) ? createSource(document.fileName, sheets) : { fault: sheets };
 }

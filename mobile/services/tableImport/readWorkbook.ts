@@ -6,8 +6,14 @@ import { createWorkbook } from '../export/createWorkbook';
 /** Stands in for a formula that was saved without its result. The import refuses it by row. */
 export const UNCALCULATED_FORMULA_TEXT = '#FORMULA';
 
+/** Loading stops at this row count, in which formatted empty rows are included. */
+export const MAX_SHEET_ROW_COUNT = 20_000;
+
 // exceljs expands a validation rule into one object per cell, a million for a whole column.
 const IGNORED_NODES = ['dataValidations', 'conditionalFormatting', 'drawing', 'picture', 'extLst'];
+const LOAD_OPTIONS = { ignoreNodes: IGNORED_NODES, maxRows: MAX_SHEET_ROW_COUNT };
+
+export type WorkbookFault = 'unreadable_workbook' | 'sheet_too_long';
 
 export interface TableSheet {
   name: string;
@@ -45,15 +51,15 @@ function readSheet(worksheet: Worksheet): TableSheet {
   return { name: worksheet.name, grid: createTableGrid(sourceRows) };
 }
 
-/** Resolves to the visible sheets of the XLSX file in `bytes`, or to null if it is unreadable. */
-export async function readWorkbook(bytes: Uint8Array): Promise<TableSheet[] | null> {
+/** Resolves to the visible sheets of the XLSX file in `bytes`, or to why it cannot be read. */
+export async function readWorkbook(bytes: Uint8Array): Promise<TableSheet[] | WorkbookFault> {
   const workbook = createWorkbook();
   try {
-    await workbook.xlsx.load(new Uint8Array(bytes).buffer, { ignoreNodes: IGNORED_NODES });
-  } catch {
-    return null;
+    await workbook.xlsx.load(new Uint8Array(bytes).buffer, LOAD_OPTIONS);
+  } catch (error) {
+    return String(error).includes('Max row count') ? 'sheet_too_long' : 'unreadable_workbook';
   }
   // Another kind of ZIP archive, such as an ODS file, loads as a workbook without sheets.
-  if (workbook.worksheets.length === 0) return null;
+  if (workbook.worksheets.length === 0) return 'unreadable_workbook';
   return workbook.worksheets.filter(({ state }) => !/hidden/i.test(state)).map(readSheet);
 }
