@@ -27,22 +27,34 @@ interface CellsProps {
   tone?: RowTone | 'muted';
 }
 
-export interface RowCellsProps {
+interface DecimalCounts {
+  draftDecimalCount: number;
+  tonnesDecimalCount: number;
+}
+
+export interface RowCellsProps extends DecimalCounts {
   row: DisplacementRow;
   previousRow?: DisplacementRow;
   rowNumber: number;
-  /** The result of `getTonnesDecimalCount` for the whole table. */
-  decimalCount: number;
   tone?: RowTone;
 }
 
-/** Returns the number of decimals that aligns the displacements of `rows` in a column. */
-export function getTonnesDecimalCount(rows: DisplacementRow[]): number {
-  const decimalCount = rows.reduce(
-    (count, { tonnes }) => Math.max(count, String(tonnes).split('.')[1]?.length ?? 0),
-    1,
+function getDecimalCount(values: number[], minDecimalCount: number): number {
+  const decimalCount = values.reduce(
+    (count, value) => Math.max(count, String(value).split('.')[1]?.length ?? 0),
+    minDecimalCount,
   );
   return Math.min(decimalCount, MAX_PADDED_DECIMAL_COUNT);
+}
+
+/** Returns the numbers of decimals that align the values of `rows` in their columns. */
+export function getDecimalCounts(rows: DisplacementRow[]): DecimalCounts {
+  const drafts = rows.map(({ draftM }) => draftM);
+  const displacements = rows.map(({ tonnes }) => tonnes);
+  return {
+    draftDecimalCount: getDecimalCount(drafts, 2),
+    tonnesDecimalCount: getDecimalCount(displacements, 1),
+  };
 }
 
 /** Returns what a screen reader says for a row. */
@@ -82,13 +94,14 @@ export function RowCells({
   row,
   previousRow,
   rowNumber,
-  decimalCount,
+  draftDecimalCount,
+  tonnesDecimalCount,
   tone,
 }: RowCellsProps): ReactElement {
   const texts = [
     String(rowNumber),
-    formatExactNumber(row.draftM, 2),
-    formatExactNumber(row.tonnes, decimalCount),
+    formatExactNumber(row.draftM, draftDecimalCount),
+    formatExactNumber(row.tonnes, tonnesDecimalCount),
     previousRow ? formatNumber(calculateTonnesPerCm(previousRow, row), 1) : BLANK_VALUE,
   ];
   return <Cells texts={texts} tone={tone} />;

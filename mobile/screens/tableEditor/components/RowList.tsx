@@ -5,7 +5,7 @@ import { Divider, TouchableRipple } from 'react-native-paper';
 
 import {
   getRowLabel,
-  getTonnesDecimalCount,
+  getDecimalCounts,
   HeadingCells,
   RowCells,
   type RowCellsProps,
@@ -62,7 +62,7 @@ export const RowList = memo(function RowList({
   onEdit,
 }: RowListProps): ReactElement {
   const listRef = useRef<FlatList<DisplacementRow>>(null);
-  const decimalCount = useMemo(() => getTonnesDecimalCount(rows), [rows]);
+  const decimalCounts = useMemo(() => getDecimalCounts(rows), [rows]);
   // A fixed height lets the list jump to any row without measuring those before it.
   const rowHeight = Math.round(MIN_TOUCH_SIZE * Math.max(1, useWindowDimensions().fontScale));
 
@@ -90,7 +90,7 @@ export const RowList = memo(function RowList({
             row={item}
             previousRow={rows[index - 1]}
             rowNumber={index + 1}
-            decimalCount={decimalCount}
+            {...decimalCounts}
             tone={issues.messages.has(index) ? issues.tone : undefined}
             height={rowHeight}
             isSelected={index === selectedIndex}

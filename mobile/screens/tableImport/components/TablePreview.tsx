@@ -7,7 +7,7 @@ import { CurveCard } from '../../../components/table/CurveCard';
 import { SizeMismatchNotice } from '../../../components/table/SizeMismatchNotice';
 import {
   getRowLabel,
-  getTonnesDecimalCount,
+  getDecimalCounts,
   HeadingCells,
   RowCells,
   type RowCellsProps,
@@ -40,7 +40,7 @@ interface TablePreviewProps {
 function RowExcerpt({ result: { rows, rowNumbers }, warningIndex }: RowExcerptProps): ReactElement {
   const startIndex = Math.max(0, (warningIndex ?? 0) - NEIGHBOUR_COUNT_PER_SIDE);
   const excerptRows = rows.slice(startIndex, startIndex + 2 * NEIGHBOUR_COUNT_PER_SIDE + 1);
-  const decimalCount = getTonnesDecimalCount(excerptRows);
+  const decimalCounts = getDecimalCounts(excerptRows);
   return (
     <RowCard>
       <HeadingCells />
@@ -50,7 +50,7 @@ function RowExcerpt({ result: { rows, rowNumbers }, warningIndex }: RowExcerptPr
           row,
           previousRow: rows[index - 1],
           rowNumber: rowNumbers[index] ?? index + 1,
-          decimalCount,
+          ...decimalCounts,
           tone: index === warningIndex ? 'warning' : undefined,
         };
         return (
