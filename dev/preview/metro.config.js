@@ -15,5 +15,6 @@ config.server.enhanceMiddleware = (metroMiddleware) => (request, response, next)
 
 module.exports = withNativeWind(config, {
   input: require.resolve('@bargemark/mobile/global.css'),
+  configPath: require.resolve('./tailwind.config'),
   disableTypeScriptGeneration: true,
 });
