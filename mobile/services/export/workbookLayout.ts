@@ -17,8 +17,7 @@ const TEXT_FORMAT = '@';
 // Excel displays longer text as `####` if its cell has the text format.
 const MAX_TEXT_FORMAT_LENGTH = 255;
 const BODY_FONT_SIZE = 11;
-const LINE_HEIGHT_RATIO = 1.35;
-const ROW_PADDING_PT = 3;
+const LINE_HEIGHT_RATIO = 1.45;
 const MAX_ROW_HEIGHT_PT = 409;
 // East Asian scripts and emoji are about two Latin letters wide.
 const WIDE_CHARACTER_PATTERN = /[\u2E80-\u{10FFFF}]/gu;
@@ -50,7 +49,7 @@ export function addPrintableSheet(
   return sheet;
 }
 
-export function writeCell(cell: Cell, content: CellContent, style: RowStyle): void {
+function writeCell(cell: Cell, content: CellContent, style: RowStyle): void {
   cell.font = { name: 'Calibri', size: BODY_FONT_SIZE, ...ROW_FONTS[style] };
   cell.alignment = { vertical: 'middle', wrapText: true };
   if (typeof content === 'string') {
@@ -62,6 +61,24 @@ export function writeCell(cell: Cell, content: CellContent, style: RowStyle): vo
     cell.value = content.value;
     cell.numFmt = `#,##${(0).toFixed(content.decimalCount)}`;
   }
+}
+
+function estimateLineCount(text: string, lineLength: number): number {
+  return text
+    .replace(WIDE_CHARACTER_PATTERN, '  ')
+    .split('\n')
+    .reduce((count, line) => count + Math.max(1, Math.ceil(line.length / lineLength)), 0);
+}
+
+// Excel does not fit a row to merged cells, and LibreOffice does not fit these rows at all.
+function fitRowHeight(row: Row, firstColumn: number, lastColumn: number): void {
+  const { text, font } = row.getCell(firstColumn);
+  const fontSize = font.size ?? BODY_FONT_SIZE;
+  const width = row.worksheet.columns
+    .slice(firstColumn - 1, lastColumn)
+    .reduce((sum, column) => sum + (column.width ?? 0), 0);
+  const lineCount = estimateLineCount(text, (width * BODY_FONT_SIZE) / fontSize);
+  row.height = Math.min(lineCount * fontSize * LINE_HEIGHT_RATIO, MAX_ROW_HEIGHT_PT);
 }
 
 /** Adds a ruled row. A header's cells after the first align right, above their numbers. */
@@ -79,30 +96,15 @@ export function addTableRow(
     cell.fill = { type: 'pattern', pattern: 'solid', fgColor: getCellColor('primaryTint') };
     if (index > 0) cell.alignment = { ...cell.alignment, horizontal: 'right' };
   });
+  if (contents.length > 0) fitRowHeight(row, 1, 1);
   return row;
-}
-
-function estimateLineCount(text: string, lineLength: number): number {
-  return text
-    .replace(WIDE_CHARACTER_PATTERN, '  ')
-    .split('\n')
-    .reduce((count, line) => count + Math.max(1, Math.ceil(line.length / lineLength)), 0);
 }
 
 /** Merges the cells of `row` from the 1-based `firstColumn` on, and fits the row to their text. */
 export function mergeRowCells(row: Row, firstColumn: number): void {
-  const { columns } = row.worksheet;
-  const { text, font } = row.getCell(firstColumn);
-  row.worksheet.mergeCells(row.number, firstColumn, row.number, columns.length);
-
-  // Spreadsheet programs fit a row's height only to cells that are not merged.
-  const fontSize = font.size ?? BODY_FONT_SIZE;
-  const width = columns
-    .slice(firstColumn - 1)
-    .reduce((sum, column) => sum + (column.width ?? 0), 0);
-  const lineCount = estimateLineCount(text, (width * BODY_FONT_SIZE) / fontSize);
-  const heightPt = lineCount * fontSize * LINE_HEIGHT_RATIO + ROW_PADDING_PT;
-  row.height = Math.min(heightPt, MAX_ROW_HEIGHT_PT);
+  const lastColumn = row.worksheet.columns.length;
+  row.worksheet.mergeCells(row.number, firstColumn, row.number, lastColumn);
+  fitRowHeight(row, firstColumn, lastColumn);
 }
 
 /** Adds `text` across the whole width of `sheet`. */
@@ -111,6 +113,12 @@ export function addTextRow(sheet: Worksheet, text: string, style: RowStyle = 'bo
   writeCell(row.getCell(1), text, style);
   mergeRowCells(row, 1);
   return row;
+}
+
+/** Adds `title` below an empty row. */
+export function addSectionTitle(sheet: Worksheet, title: string): void {
+  sheet.addRow([]);
+  addTextRow(sheet, title, 'section');
 }
 
 export async function serializeWorkbook(workbook: Workbook): Promise<Uint8Array> {
