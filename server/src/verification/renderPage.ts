@@ -4,12 +4,16 @@ import escapeHtml from 'escape-html';
 import { PAGE_STYLES } from './pageStyles';
 import type { VerifiedSurvey } from './queries';
 
-const dateFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
-const timeFormat = new Intl.DateTimeFormat('en-GB', {
-  dateStyle: 'medium',
-  timeStyle: 'short',
-  timeZone: 'UTC',
-});
+/** Formats as the report does: `8 Sep 2027`, where Intl's British format has `Sept`. */
+function formatUtcDate(isoText: string): string {
+  const [, day, month, year] = new Date(isoText).toUTCString().split(' ');
+  return `${Number(day)} ${month} ${year}`;
+}
+
+function formatUtcTime(timestamp: string): string {
+  const [, hours, minutes] = new Date(timestamp).toISOString().split(/[T:]/);
+  return `${formatUtcDate(timestamp)}, ${hours}:${minutes} UTC`;
+}
 
 function renderDocument(title: string, contentHtml: string): string {
   return `<!doctype html>
@@ -55,8 +59,8 @@ export function renderVerifiedPage({ issuerName, survey }: VerifiedSurvey): stri
         ${renderRow('Issued by', issuerName)}
         ${renderRow('Survey number', survey.surveyNumber)}
         ${renderRow('Barge', survey.bargeName)}
-        ${renderRow('Survey date', dateFormat.format(new Date(survey.surveyDate)))}
-        ${renderRow('Approved', approval && `${timeFormat.format(new Date(approval.at))} UTC`)}
+        ${renderRow('Survey date', formatUtcDate(survey.surveyDate))}
+        ${renderRow('Approved', approval && formatUtcTime(approval.at))}
       </dl>
     </section>
     <p class="caption">If your copy of the report differs from this page, ask its issuer.</p>`,
