@@ -64,6 +64,14 @@ describe('deletion', () => {
     await expect(deletion).rejects.toMatchObject({ code: 'record_in_use' });
   });
 
+  test('deletes a barge that no survey uses', async () => {
+    await deleteBarge(phone.context, firm.bargeId);
+
+    await phone.syncNow();
+
+    expect(await fetchServerData('/barges')).toEqual([]);
+  });
+
   test('deletes a client only after the removal of its approver is accepted', async () => {
     const memberId = firm.approver.member.id;
     await removeMember(phone.context, memberId);
