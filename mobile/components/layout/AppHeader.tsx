@@ -25,7 +25,7 @@ export function AppHeader({ title, subtitle, action, onBack }: AppHeaderProps): 
         ) : (
           <View className="w-2" />
         )}
-        <View className="flex-1">
+        <View className="flex-1 pr-2">
           <AppText
             variant="title"
             accessibilityRole="header"

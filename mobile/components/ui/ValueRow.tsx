@@ -15,10 +15,10 @@ export function ValueRow({ label, value }: ValueRowProps): ReactElement {
       accessibilityLabel={`${label}: ${value}`}
       className="flex-row flex-wrap justify-between gap-x-4 px-4 py-2"
     >
-      <AppText color="muted" className="shrink">
+      <AppText color="muted" className="max-w-full shrink">
         {label}
       </AppText>
-      <AppText variant="strong" className="shrink grow text-right">
+      <AppText variant="strong" className="max-w-full shrink grow text-right">
         {value}
       </AppText>
     </View>
