@@ -27,15 +27,17 @@ export type SurveyAction = {
 
 const NO_REFERENCE_IDS: ReferenceIds = { clientId: null, bargeId: null, linkedSurveyId: null };
 
-/** Returns the queued save of `surveyId` that a new save may replace, or null if there is none. */
-async function findReplaceableSave(
+/** Returns the saves at the end of the items of `surveyId` that the server cannot have applied. */
+async function listReplaceableSaves(
   reader: SqlReader,
   surveyId: string,
-): Promise<OutboxItem<SurveyChange> | null> {
-  const lastChange = (await listRecordChanges(reader, 'survey', surveyId)).at(-1);
-  if (lastChange?.kind !== 'survey.save') return null;
-  // The server may have applied any other attempted item.
-  return lastChange.attempts === 0 || lastChange.lastError ? lastChange : null;
+): Promise<OutboxItem<SurveyChange>[]> {
+  let saves: OutboxItem<SurveyChange>[] = [];
+  for (const change of await listRecordChanges(reader, 'survey', surveyId)) {
+    const isUnapplied = change.attempts === 0 || change.lastError !== null;
+    saves = change.kind === 'survey.save' && isUnapplied ? [...saves, change] : [];
+  }
+  return saves;
 }
 
 function getReferenceIds(action: SurveyAction, storedSurvey: Survey | null): ReferenceIds {
@@ -51,9 +53,9 @@ export async function queueSurveyCommand(
   action: SurveyAction,
 ): Promise<Survey | null> {
   const storedSurvey = await findRecord(transaction, 'survey', surveyId);
-  const replacedSave =
-    action.kind === 'survey.save' ? await findReplaceableSave(transaction, surveyId) : null;
-  const version = replacedSave?.version ?? storedSurvey?.version ?? 0;
+  const replacedSaves =
+    action.kind === 'survey.save' ? await listReplaceableSaves(transaction, surveyId) : [];
+  const version = replacedSaves[0]?.version ?? storedSurvey?.version ?? 0;
 
   const referenceIds = getReferenceIds(action, storedSurvey);
   const envelope = createEnvelope(context, [
@@ -71,7 +73,7 @@ export async function queueSurveyCommand(
     now: command.createdAt,
   });
 
-  if (replacedSave) await deleteOutboxItems(transaction, [replacedSave]);
+  await deleteOutboxItems(transaction, replacedSaves);
   await queueChange<SurveyChange>(
     transaction,
     { ...envelope, ...command, entity: 'survey', recordId: surveyId },

@@ -113,13 +113,14 @@ async function deliverItem(context: SyncContext, item: OutboxItem): Promise<void
  * Sends every due item. It stops at the first network failure, because the remaining items would
  * each wait for their own timeout.
  */
-export async function pushDueItems(context: SyncContext): Promise<void> {
+export async function pushDueItems(context: SyncContext, onDelivery: () => void): Promise<void> {
   for (let entry = await findDueEntry(context); entry; entry = await findDueEntry(context)) {
     const item = await claimItem(context, entry.id);
     if (!item) continue;
 
     try {
       await deliverItem(context, item);
+      onDelivery();
     } catch (error) {
       await settleItem(context, item, (transaction) =>
         storeFailure(transaction, context, item, error),

@@ -57,7 +57,7 @@ export function createSyncScheduler(context: SyncContext): SyncScheduler {
 
   async function runSync(scope: 'due' | 'all'): Promise<void> {
     if (scope === 'all') await database.write(clearNextAttemptTimes);
-    await pushDueItems(context);
+    await pushDueItems(context, () => statusStore.setState({ failure: null }));
     await scheduleRetry();
     await pullChanges(context, (pulledSurveyCount) =>
       statusStore.setState({ pulledSurveyCount, failure: null }),
