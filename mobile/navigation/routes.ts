@@ -2,15 +2,16 @@ import type { SurveyFields } from '@bargemark/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { AccountParamList } from './accountRoutes';
+import type { AdminParamList } from './adminRoutes';
+
 export type TabParamList = {
   Surveys: undefined;
+  Compare: undefined;
+  Reports: undefined;
+  Admin: undefined;
+  Notifications: undefined;
   Profile: undefined;
-};
-
-type AuthParamList = {
-  SignIn: { code?: string; email?: string } | undefined;
-  /** The parameters come from an invitation link. */
-  CreateAccount: { code?: string; email?: string } | undefined;
 };
 
 type SurveyParamList = {
@@ -20,13 +21,18 @@ type SurveyParamList = {
   /** `refusedTonnes` is the figure of an earlier signature that the server refused. */
   Signature: { surveyId: string; refusedTonnes?: number };
   SendBack: { surveyId: string; comment?: string };
+  Photos: { surveyId: string };
+  PhotoViewer: { surveyId: string; photoId: string };
+  Export: { surveyId: string };
+  CompareSurvey: { surveyId: string };
   Sync: undefined;
   Conflict: { conflictId: string };
 };
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-} & AuthParamList &
+} & AccountParamList &
+  AdminParamList &
   SurveyParamList;
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -43,6 +43,12 @@ export function ParticularsCard({ details }: ParticularsCardProps): ReactElement
           onPress={() => navigation.navigate('Survey', { surveyId: linkedSurvey.id })}
         />
       )}
+      {survey.cargoTonnes !== null && (
+        <LinkRow
+          title={survey.type === 'loading' ? 'Compare with discharge' : 'Compare with loading'}
+          onPress={() => navigation.navigate('CompareSurvey', { surveyId: survey.id })}
+        />
+      )}
     </RowCard>
   );
 }
