@@ -50,7 +50,7 @@ export function ConflictScreen({ route }: StackScreenProps<'Conflict'>): ReactEl
           </Section>
         )}
         {details.differences.length > 0 && (
-          <Section title="What differs">
+          <Section title={details.survey ? 'What differs' : 'What your copy holds'}>
             <DifferenceCard differences={details.differences} />
           </Section>
         )}

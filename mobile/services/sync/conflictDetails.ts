@@ -1,4 +1,4 @@
-import type { Survey, SurveyFields } from '@bargemark/domain';
+import { STATUS_TABLE, type Survey, type SurveyFields } from '@bargemark/domain';
 
 import { findConflictCopy, type ConflictCopy } from '../../core/database/conflictCopies';
 import type { SqlReader } from '../../core/database/database';
@@ -16,6 +16,8 @@ export interface ConflictDetails {
   surveyName: string;
   /** The survey as it stands now; null if it no longer exists. */
   survey: Survey | null;
+  /** False for a reviewer's copy, whose fields are not the member's work and are not compared. */
+  isOwnSurvey: boolean;
   differences: FieldDifference[];
 }
 
@@ -29,6 +31,10 @@ export async function getConflictDetails(
 
   const survey = await findRecord(reader, 'survey', copy.surveyId);
   const copyFields = await attachReferences(copy.fields);
+  const isOwnSurvey = !STATUS_TABLE.some(
+    ({ kind, role }) => kind === copy.commandKind && role !== 'surveyor',
+  );
+  const currentFields = survey && (await attachReferences(survey));
   return {
     copy,
     surveyName: formatSurveyName({
@@ -36,7 +42,8 @@ export async function getConflictDetails(
       bargeName: copyFields.barge?.name ?? survey?.bargeName ?? null,
     }),
     survey,
-    differences: listFieldDifferences(copyFields, survey && (await attachReferences(survey))),
+    isOwnSurvey,
+    differences: isOwnSurvey ? listFieldDifferences(copyFields, currentFields) : [],
   };
 }
 

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useConfirmation } from '../../../components/feedback/Confirmation';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { ActionButton } from '../../../components/ui/ActionButton';
+import { AppText } from '../../../components/ui/AppText';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { useAction } from '../../../hooks/useAction';
 import { useMember, useMemberContext } from '../../../hooks/useServices';
@@ -14,6 +15,8 @@ import {
   discardConflictCopy,
   keepConflictCopyAsDraft,
 } from '../../../services/sync/conflicts';
+import { useIsFullyPulled } from '../hooks/useIsFullyPulled';
+import { FULL_PULL_HINT } from '../syncTexts';
 
 const DISCARD_CONFIRMATION = {
   title: 'Discard your copy?',
@@ -32,7 +35,9 @@ export function ConflictActions({
   const context = useMemberContext();
   const member = useMember();
   const requestConfirmation = useConfirmation();
-  const hasOwnWork = member.role === 'surveyor' && differences.length > 0;
+  const isFullyPulled = useIsFullyPulled();
+  const hasOwnWork = differences.length > 0;
+  const isEditable = survey !== null && canEditSurvey(member, survey);
 
   function openSurvey(surveyId: string): void {
     navigation.dispatch(StackActions.popTo('Survey', { surveyId }));
@@ -51,6 +56,13 @@ export function ConflictActions({
     navigation.goBack();
   });
 
+  if (!isFullyPulled) {
+    return (
+      <ActionBar>
+        <AppText color="muted">{FULL_PULL_HINT}</AppText>
+      </ActionBar>
+    );
+  }
   if (!hasOwnWork) {
     return (
       <ActionBar>
@@ -62,9 +74,15 @@ export function ConflictActions({
     <ActionBar>
       <ButtonRow>
         <ActionButton label="Discard" tone="danger" onPress={discardCopy.start} />
-        <ActionButton label="Keep as new draft" onPress={keepCopy.start} />
+        {member.role === 'surveyor' && (
+          <ActionButton
+            mode={isEditable ? 'outlined' : 'contained'}
+            label="Keep as new draft"
+            onPress={keepCopy.start}
+          />
+        )}
       </ButtonRow>
-      {survey && canEditSurvey(member, survey) && (
+      {isEditable && (
         <ActionButton
           mode="contained"
           label="Apply my changes"

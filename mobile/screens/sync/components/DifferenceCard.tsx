@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { RowCard } from '../../../components/ui/RowCard';
+import { COLORS } from '../../../constants/colors';
 import type { FieldDifference } from '../../../utils/fieldDifferences';
 
 interface DifferenceCardProps {
@@ -12,11 +13,12 @@ interface DifferenceCardProps {
 interface VersionTextProps {
   version: string;
   text: string;
+  color: 'primaryTint' | 'background';
 }
 
-function VersionText({ version, text }: VersionTextProps): ReactElement {
+function VersionText({ version, text, color }: VersionTextProps): ReactElement {
   return (
-    <View className="flex-1">
+    <View className="flex-1 rounded-lg px-3 py-2" style={{ backgroundColor: COLORS[color] }}>
       <AppText variant="caption" color="muted">
         {version}
       </AppText>
@@ -29,11 +31,13 @@ export function DifferenceCard({ differences }: DifferenceCardProps): ReactEleme
   return (
     <RowCard>
       {differences.map(({ label, copyText, currentText }) => (
-        <View key={label} accessible className="px-4 py-2">
+        <View key={label} accessible className="gap-2 px-4 py-3">
           <AppText variant="strong">{label}</AppText>
-          <View className="flex-row gap-4">
-            <VersionText version="Your copy" text={copyText} />
-            {currentText !== null && <VersionText version="Survey now" text={currentText} />}
+          <View className="flex-row gap-2">
+            <VersionText version="Your copy" text={copyText} color="primaryTint" />
+            {currentText !== null && (
+              <VersionText version="Survey now" text={currentText} color="background" />
+            )}
           </View>
         </View>
       ))}

@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { LinkRow } from '../../../components/ui/LinkRow';
-import { RowCard } from '../../../components/ui/RowCard';
 import { Section } from '../../../components/ui/Section';
 import type { SyncOverview } from '../../../services/sync/syncOverview';
-import { describeConflict } from '../syncTexts';
 
+import { ConflictCard } from './ConflictCard';
 import { RefusalCard } from './RefusalCard';
 
 interface ProblemListProps {
@@ -16,7 +13,6 @@ interface ProblemListProps {
 export function ProblemList({
   overview: { refusedEntries, conflicts },
 }: ProblemListProps): ReactElement {
-  const navigation = useNavigation();
   return (
     <>
       {refusedEntries.length > 0 && (
@@ -28,16 +24,9 @@ export function ProblemList({
       )}
       {conflicts.length > 0 && (
         <Section title="Conflicts">
-          <RowCard>
-            {conflicts.map((conflict) => (
-              <LinkRow
-                key={conflict.copy.id}
-                title={conflict.surveyName}
-                description={describeConflict(conflict)}
-                onPress={() => navigation.navigate('Conflict', { conflictId: conflict.copy.id })}
-              />
-            ))}
-          </RowCard>
+          {conflicts.map((conflict) => (
+            <ConflictCard key={conflict.copy.id} conflict={conflict} />
+          ))}
         </Section>
       )}
     </>
