@@ -5,6 +5,8 @@ import { refreshSession } from '@bargemark/server/src/auth/sessions';
 import type { Dependencies } from '@bargemark/server/src/dependencies';
 import { json, Router, type ErrorRequestHandler } from 'express';
 
+import { readFirmBackup, restoreFirmBackup } from './firmBackup';
+
 const EXPIRED_LIFETIME_SECONDS = -1;
 
 const sendErrorMessage: ErrorRequestHandler = (error, _request, response, _next) => {
@@ -13,7 +15,7 @@ const sendErrorMessage: ErrorRequestHandler = (error, _request, response, _next)
 
 /** The server side of testControl.ts. */
 export function createControlRoutes(dependencies: Dependencies, mailbox: Mailbox): Router {
-  const { config, pool } = dependencies;
+  const { config } = dependencies;
   const routes = Router();
 
   routes.post('/accounts', async ({ body }, response) => {
@@ -29,8 +31,12 @@ export function createControlRoutes(dependencies: Dependencies, mailbox: Mailbox
     response.json(await mailbox.waitForMail(body.address, new RegExp(body.source, body.flags)));
   });
 
-  routes.post('/sync-epochs', async ({ body }, response) => {
-    await pool.query('UPDATE organizations SET sync_epoch = DEFAULT WHERE id = $1', [body.orgId]);
+  routes.post('/backups', async ({ body }, response) => {
+    response.json(await readFirmBackup(dependencies, body.orgId));
+  });
+
+  routes.post('/restores', async ({ body }, response) => {
+    await restoreFirmBackup(dependencies, body.orgId, body.backup);
     response.json(null);
   });
 

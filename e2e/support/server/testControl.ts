@@ -41,7 +41,11 @@ export function waitForMail(
   return sendControlRequest('mail', { address, source, flags });
 }
 
-/** Does to one organization what the restore procedure does to all (sync rule 16). */
-export async function changeSyncEpoch(orgId: string): Promise<void> {
-  await sendControlRequest('sync-epochs', { orgId });
+/**
+ * Backs up an organization's surveys and sessions. The returned function does to them what the
+ * restore procedure does to a whole database (sync rule 16).
+ */
+export async function backUpFirm(orgId: string): Promise<() => Promise<null>> {
+  const backup = await sendControlRequest('backups', { orgId });
+  return () => sendControlRequest('restores', { orgId, backup });
 }
