@@ -1,5 +1,5 @@
 import { canEditSurvey } from '@bargemark/domain';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { SurveyPlaceholder } from '../../components/survey/SurveyPlaceholder';
 import { useMember } from '../../hooks/useServices';
@@ -9,11 +9,16 @@ import { SurveyEditor } from '../surveyEditor/SurveyEditor';
 import { SurveyReview } from '../surveyReview/SurveyReview';
 
 /** Shows the editor while the member can edit the survey, and the review otherwise. */
-export function SurveyScreen({ route }: StackScreenProps<'Survey'>): ReactElement {
+export function SurveyScreen({ route, navigation }: StackScreenProps<'Survey'>): ReactElement {
   const { surveyId, initialFields } = route.params;
   const member = useMember();
   const query = useSurveyDetails(surveyId);
   const details = query.data;
+
+  // Once the survey is stored, its absence means that it was deleted, and not that it is new.
+  useEffect(() => {
+    if (details && initialFields) navigation.setParams({ initialFields: undefined });
+  }, [navigation, details, initialFields]);
 
   if (details && !canEditSurvey(member, details.survey)) return <SurveyReview details={details} />;
 

@@ -1,0 +1,13 @@
+import { formatDeflection, formatListAngle, formatTrim } from '../../utils/formatAttitude';
+
+test('names the deeper end', () => {
+  expect([0.09, -0.085, 0].map(formatTrim)).toEqual(['9 cm aft', '8.5 cm forward', 'None']);
+});
+
+test('names the deeper side', () => {
+  expect([0.1, -0.56, 0].map(formatListAngle)).toEqual(['0.1° starboard', '0.6° port', 'None']);
+});
+
+test('calls a deeper midship sag', () => {
+  expect([0.02, -0.02, 0].map(formatDeflection)).toEqual(['2 cm sag', '2 cm hog', 'None']);
+});
