@@ -1,7 +1,7 @@
 import { createId, SVG_PATH } from '@bargemark/domain/__tests__/builders';
 import { saveMember } from '@bargemark/mobile/services/organization/memberCommands';
 import { changeSurveyStatus, saveSurvey } from '@bargemark/mobile/services/surveys/surveyCommands';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { signIn } from '../support/accountActions';
 import { getMemberContext, launchApp, launchAppAs } from '../support/app';
@@ -183,6 +183,18 @@ test('returns to Sign in on a revoked token, and uploads the pending change afte
   await signIn(firm.surveyor);
 
   await waitForServerSurveys([{ remarks: 'Pending' }]);
+});
+
+test('pulls new surveys when the list is pulled down', async () => {
+  const { lifecycle } = await launchAppAs(firm.broker);
+  // In the background, no poll can fetch the survey instead.
+  lifecycle.setForeground(false);
+  await getMemberContext().sync.syncAllItems();
+  await createServerSurvey(firm, 'submitted');
+
+  fireEvent(await screen.findByText('No surveys yet'), 'refresh');
+
+  expect(await screen.findByRole('button', { name: /RB 204/ })).toBeOnTheScreen();
 });
 
 test('shows progress and the first surveys during a first sync of several pages', async () => {

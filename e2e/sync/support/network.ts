@@ -4,7 +4,7 @@ import axios, {
   type InternalAxiosRequestConfig,
 } from 'axios';
 
-export interface SentRequest {
+interface SentRequest {
   /** The method and the path, as in `POST /outbox`. */
   route: string;
   /** The parsed JSON body, or null. */

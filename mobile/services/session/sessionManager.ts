@@ -20,7 +20,7 @@ import {
   type MemberSession,
 } from './memberSession';
 
-export type SessionState =
+type SessionState =
   | { status: 'loading' }
   /** The keychain or the database could not be read. That is not a sign-out. */
   | { status: 'unreadable' }
