@@ -27,6 +27,8 @@ async function captureTour(browser: Browser, tourName: string): Promise<void> {
   const { runTour } = (await import(`./tours/${tourName}`)) as TourModule;
   const viewport = { width: Number(options.width), height: Number(options.height) };
   const page = await browser.newPage({ viewport, deviceScaleFactor: 2 });
+  // A hot reload would restart the app in the middle of a tour.
+  await page.routeWebSocket(/.*/, () => undefined);
 
   async function captureScreen(name: string): Promise<void> {
     const filePath = path.join(options.output, `${tourName}-${name}.png`);
