@@ -1,4 +1,6 @@
-import { format, isThisYear, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { parseISO } from 'date-fns/parseISO';
 
 // parseISO reads a calendar date as local midnight, so no time zone shifts it to another day.
 

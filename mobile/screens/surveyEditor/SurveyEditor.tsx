@@ -1,6 +1,6 @@
 import type { Survey, SurveyFields } from '@bargemark/domain';
 import { keepPreviousData } from '@tanstack/react-query';
-import { isToday } from 'date-fns';
+import { isToday } from 'date-fns/isToday';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 

@@ -1,5 +1,6 @@
 import type { SurveyType } from '@bargemark/domain';
-import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { ComparableSurvey } from './compareQueries';
 
