@@ -23,16 +23,20 @@ const signedTonnesSchema = number().test({
   test: Number.isFinite,
 });
 
-const signaturePayloadSchema = createObjectSchema({ svgPath: svgPathSchema });
+const signatureShape = {
+  svgPath: svgPathSchema,
+  signedCargoTonnes: signedTonnesSchema.nullable(),
+  signedDisplacementTonnes: signedTonnesSchema,
+};
+const signaturePayloadSchema = createObjectSchema(signatureShape);
 const commentPayloadSchema = createObjectSchema({ comment: commentSchema });
 
 const PAYLOAD_SCHEMAS: { [Kind in SurveyCommandKind]: Schema<SurveyCommandPayloads[Kind]> } = {
   'survey.save': surveyFieldsSchema,
   'survey.delete': createObjectSchema({}),
   'survey.submit': createObjectSchema({
-    svgPath: svgPathSchema,
-    signedCargoTonnes: signedTonnesSchema.nullable().defined(),
-    signedDisplacementTonnes: signedTonnesSchema,
+    ...signatureShape,
+    signedCargoTonnes: signatureShape.signedCargoTonnes.defined(),
   }),
   'survey.forward': signaturePayloadSchema,
   'survey.approve': signaturePayloadSchema,

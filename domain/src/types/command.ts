@@ -1,16 +1,19 @@
 import type { SurveyFields } from './survey';
 
+/** A signature, with the figures that its signer saw. Each figure that is present is checked. */
+export interface SignaturePayload {
+  svgPath: string;
+  signedCargoTonnes?: number | null;
+  /** The figure that is signed on a light survey. */
+  signedDisplacementTonnes?: number;
+}
+
 export interface SurveyCommandPayloads {
   'survey.save': SurveyFields;
   'survey.delete': Record<string, never>;
-  'survey.submit': {
-    svgPath: string;
-    signedCargoTonnes: number | null;
-    /** The figure that is signed on a light survey. It is checked when it is present. */
-    signedDisplacementTonnes?: number;
-  };
-  'survey.forward': { svgPath: string };
-  'survey.approve': { svgPath: string };
+  'survey.submit': SignaturePayload & { signedCargoTonnes: number | null };
+  'survey.forward': SignaturePayload;
+  'survey.approve': SignaturePayload;
   'survey.return': { comment: string };
   'survey.reject': { comment: string };
 }

@@ -5,7 +5,7 @@ import type { SendBackMode } from '../types/organization';
 import type { Survey, SurveyReferences, SurveyStatus } from '../types/survey';
 
 import { canViewSurvey, requireStatusRule, type Actor } from './permissions';
-import { finalizeCalculation } from './submission';
+import { assertSignedFigures, finalizeCalculation } from './submission';
 import { replaceSurveyFields } from './surveyContent';
 import { createEmptySurveyFields } from './surveyFields';
 
@@ -97,6 +97,7 @@ function signSurvey(
   command: SignedCommand,
   actor: Actor,
 ): Survey {
+  assertSignedFigures(survey, command.payload);
   const signature = {
     id: command.id,
     role: actor.role,
@@ -134,7 +135,7 @@ export function applySurveyCommand(
     case 'survey.delete':
       return null;
     case 'survey.submit': {
-      const calculatedSurvey = finalizeCalculation(survey, command.payload, references);
+      const calculatedSurvey = finalizeCalculation(survey, references);
       return { ...signSurvey(calculatedSurvey, to, command, actor), surveyorName: actor.name };
     }
     case 'survey.forward':

@@ -1,7 +1,7 @@
 import { calculateCargo, type CargoResult } from '../calculation/calculateCargo';
 import { createIncompleteSurveyError } from '../calculation/calculationInput';
 import { DomainError } from '../errors';
-import type { SurveyCommandPayloads } from '../types/command';
+import type { SignaturePayload } from '../types/command';
 import type { Survey, SurveyReferences } from '../types/survey';
 
 import { storeCargoResult } from './surveyContent';
@@ -28,24 +28,27 @@ function assertSignedFigure(
   );
 }
 
-/** Recalculates `survey` for submission. Throws unless the result is the figure in `payload`. */
-export function finalizeCalculation(
+/**
+ * Throws `calculation_changed` unless `survey` has the figures that were signed. The version does
+ * not cover this: a table edit keeps it, and after a database restore version numbers repeat.
+ */
+export function assertSignedFigures(
   survey: Survey,
-  payload: SurveyCommandPayloads['survey.submit'],
-  references: SurveyReferences,
-): Survey {
+  { signedCargoTonnes, signedDisplacementTonnes }: SignaturePayload,
+): void {
+  if (signedCargoTonnes !== undefined) {
+    assertSignedFigure('signedCargoTonnes', signedCargoTonnes, survey.cargoTonnes);
+  }
+  if (signedDisplacementTonnes !== undefined) {
+    const displacementTonnes = survey.calculation?.current.displacementTonnes ?? null;
+    assertSignedFigure('signedDisplacementTonnes', signedDisplacementTonnes, displacementTonnes);
+  }
+}
+
+/** Recalculates `survey` for submission, or throws the error that blocks it. */
+export function finalizeCalculation(survey: Survey, references: SurveyReferences): Survey {
   const result = calculateCargo(survey, references);
   const error = findSubmissionError(result, references);
   if (error) throw error;
-
-  assertSignedFigure('signedCargoTonnes', payload.signedCargoTonnes, result.cargoTonnes);
-  if (payload.signedDisplacementTonnes !== undefined) {
-    const displacementTonnes = result.calculation?.current.displacementTonnes ?? null;
-    assertSignedFigure(
-      'signedDisplacementTonnes',
-      payload.signedDisplacementTonnes,
-      displacementTonnes,
-    );
-  }
   return storeCargoResult(survey, result, references);
 }

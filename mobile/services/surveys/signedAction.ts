@@ -10,8 +10,6 @@ export function buildSignedAction(
   svgPath: string,
   { cargoTonnes, current }: Calculation,
 ): SignedAction {
-  if (kind !== 'survey.submit') return { kind, payload: { svgPath } };
-
   const signedDisplacementTonnes = cargoTonnes === null ? current.displacementTonnes : undefined;
   return { kind, payload: { svgPath, signedCargoTonnes: cargoTonnes, signedDisplacementTonnes } };
 }
