@@ -25,7 +25,13 @@ export function fitsPasswordByteLimit(password: string): boolean {
 
 export const newPasswordSchema = createTextSchema(MAX_PASSWORD_BYTES)
   .required()
-  .min(MIN_PASSWORD_LENGTH)
+  // yup's own `min` counts UTF-16 code units, of which an emoji has two.
+  .test({
+    name: 'min',
+    params: { min: MIN_PASSWORD_LENGTH },
+    message: '${path} must have at least ${min} characters',
+    test: testText((password) => Array.from(password).length >= MIN_PASSWORD_LENGTH),
+  })
   .test(
     'maxBytes',
     `\${path} must have at most ${MAX_PASSWORD_BYTES} bytes`,

@@ -43,6 +43,7 @@ describe('POST /auth/signup', () => {
 
   test.each([
     ['a password of 9 characters', { password: 'a'.repeat(9) }],
+    ['a password of 5 emoji', { password: '🚢'.repeat(5) }],
     ['a password of 74 bytes', { password: 'é'.repeat(37) }],
     ['a blank name', { name: ' ' }],
     ['no organization', { organizationName: undefined }],
