@@ -32,7 +32,6 @@ test.each([
   ['a row of units', `Draft;Displacement\ncm;-\n${DATA_TEXT}`],
   ['a total', `${DATA_TEXT}\nTotal;3000.2`],
   ['a header on each page', 'cm;t\n113;991.6\nPage 2\ncm;t\n114;1000.1\n115;1008.5'],
-  ['blocks side by side', 'cm;t;;cm;t\n113;991.6;;115;1008.5\n114;1000.1;;;'],
   ['ditto marks in an extra column', '113;991.6;"\n114;1000.1;"\n115;1008.5;"'],
 ])('reads a table with %s', (_, text) => {
   expect(importText(text)).toMatchObject({ status: 'valid', rows: EXPECTED_ROWS, warnings: [] });

@@ -18,6 +18,7 @@ import { parseCell, parseCellStrictly } from './cells';
 import { getGridColumns } from './columns';
 import { getCell, MAX_GRID_ROW_COUNT } from './grid';
 import { findUnsupportedUnit } from './headerWords';
+import { isMatrixLayout } from './isMatrixLayout';
 import { partitionRows } from './partitionRows';
 import { findRowProblems, ROW_FIELDS } from './rowProblems';
 import { findSlopeWarnings } from './slopeWarnings';
@@ -40,6 +41,8 @@ function findGridProblems(grid: TableGrid, settings: ImportSettings): ImportProb
   if (settings.draftColumnIndex === settings.displacementColumnIndex) {
     return [{ code: 'same_column' }];
   }
+  if (isMatrixLayout(grid, settings)) return [{ code: 'matrix_layout' }];
+
   const columns = getGridColumns(grid);
   return ROW_FIELDS.flatMap((field) => {
     const unit = findUnsupportedUnit(columns[getColumnIndex(settings, field)]?.header ?? '', field);

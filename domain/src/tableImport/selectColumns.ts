@@ -16,6 +16,8 @@ export interface ColumnProfile extends GridColumn {
   growth: number;
   /** 1 if the values rise, -1 if they fall, and 0 if they do neither. */
   direction: number;
+  /** The median difference between adjacent values. */
+  step: number;
   isRowCounter: boolean;
 }
 
@@ -28,12 +30,14 @@ export function createColumnProfile(column: GridColumn, values: number[]): Colum
     (sign) => steps.filter((step) => Math.sign(step) === sign).length >= minStepCount,
   );
   const upperQuartile = getQuantile(values, 0.75);
+  const step = getQuantile(steps, 0.5);
   return {
     ...column,
     upperQuartile,
     growth: upperQuartile === 0 ? 0 : 1 - getQuantile(values, 0.25) / upperQuartile,
     direction: direction ?? 0,
-    isRowCounter: values.includes(1) && Math.abs(getQuantile(steps, 0.5)) === 1,
+    step,
+    isRowCounter: values.includes(1) && Math.abs(step) === 1,
   };
 }
 
@@ -51,7 +55,7 @@ function selectBest(profiles: ColumnProfile[], criteria: Criterion[]): ColumnPro
 /** Returns the most probable two of the numeric columns in `profiles`, or null without two. */
 export function selectColumns(
   profiles: ColumnProfile[],
-): { draft: ColumnProfile; displacement: ColumnProfile } | null {
+): { draftColumnIndex: number; displacementColumnIndex: number } | null {
   const orderedColumnCount = profiles.filter(({ direction }) => direction !== 0).length;
   const displacement = selectBest(profiles, [
     ({ header }) => scoreHeader(header, 'tonnes'),
@@ -69,5 +73,7 @@ export function selectColumns(
     ({ growth }) => growth >= displacement.growth * MIN_RELATIVE_GROWTH,
     ({ isRowCounter }) => !isRowCounter,
   ]);
-  return draft ? { draft, displacement } : null;
+  return draft
+    ? { draftColumnIndex: draft.index, displacementColumnIndex: displacement.index }
+    : null;
 }

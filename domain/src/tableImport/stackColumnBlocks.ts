@@ -1,31 +1,29 @@
-import type { ImportSettings, TableGrid } from '../types/tableImport';
+import type { TableGrid } from '../types/tableImport';
 
-import { getGridColumns } from './columns';
-import { createGridRow } from './grid';
-
-/** Returns each distance to the right, 0 included, at which both selected headers occur. */
-function findBlockOffsets(grid: TableGrid, columnIndexes: number[]): number[] {
-  const headers = getGridColumns(grid).map(({ header }) => header);
-  return [...headers.keys()].filter((offset) =>
-    columnIndexes.every((index) => headers[index] && headers[index + offset] === headers[index]),
-  );
-}
+import { findHeaderRows, getGridColumns } from './columns';
+import { createGridRow, getCell } from './grid';
+import { isColumnBlock, type ColumnPair } from './isColumnBlock';
 
 /**
- * A table laid out for print continues in further columns under the same headers. Returns `grid`
- * with those blocks below the selected one, so that their rows are not ignored as extra columns.
+ * Returns `grid` with all its side-by-side blocks below each other in the columns of `pair`, so
+ * that their rows are not ignored as extra columns.
  */
-export function stackColumnBlocks(grid: TableGrid, settings: ImportSettings): TableGrid {
-  const columnIndexes = [settings.draftColumnIndex, settings.displacementColumnIndex];
-  const offsets = findBlockOffsets(grid, columnIndexes);
+export function stackColumnBlocks(grid: TableGrid, pair: ColumnPair): TableGrid {
+  const columns = getGridColumns(grid);
+  const offsets = columns
+    .map(({ index }) => index - pair.draftColumnIndex)
+    .filter((offset) => offset === 0 || isColumnBlock(grid, columns, pair, offset));
   if (offsets.length <= 1) return grid;
 
-  return offsets.flatMap((offset) =>
-    grid.flatMap(({ cells, rowNumber }) => {
-      const blockCells = cells
-        .slice(offset)
-        .map((cell, index) => (columnIndexes.includes(index) ? cell : ''));
-      return createGridRow(blockCells, rowNumber) ?? [];
+  const pairIndexes = [pair.draftColumnIndex, pair.displacementColumnIndex];
+  const headerRowNumber = findHeaderRows(grid).at(-1)?.rowNumber ?? 0;
+  const bodyRows = grid.filter(({ rowNumber }) => rowNumber > headerRowNumber);
+  return offsets.flatMap((offset, blockIndex) =>
+    (blockIndex === 0 ? grid : bodyRows).flatMap((row) => {
+      const cells = columns.map(({ index }) =>
+        pairIndexes.includes(index) ? getCell(row, index + offset) : '',
+      );
+      return createGridRow(cells, row.rowNumber) ?? [];
     }),
   );
 }

@@ -6,6 +6,7 @@ import type {
   TableGrid,
 } from '../types/tableImport';
 
+import { alignColumnPair } from './alignColumnPair';
 import { hasNumberPair, parseCell, parseCellStrictly } from './cells';
 import { getGridColumns } from './columns';
 import { getCell } from './grid';
@@ -70,10 +71,12 @@ export function suggestImportSettings(
     return isCandidate ? [createColumnProfile(column, values)] : [];
   });
 
-  const columns = selectColumns(profiles);
-  if (!columns) return { ...DEFAULT_SETTINGS, decimalSeparator };
+  const selection = selectColumns(profiles);
+  const pair = selection && alignColumnPair(grid, profiles, { ...selection, decimalSeparator });
+  const draft = profiles.find(({ index }) => index === pair?.draftColumnIndex);
+  const displacement = profiles.find(({ index }) => index === pair?.displacementColumnIndex);
+  if (!draft || !displacement) return { ...DEFAULT_SETTINGS, decimalSeparator };
 
-  const { draft, displacement } = columns;
   return {
     draftColumnIndex: draft.index,
     displacementColumnIndex: displacement.index,

@@ -58,7 +58,8 @@ export type ImportProblem =
   | RowProblem
   | { code: 'unreadable_cell'; rowNumber: number; field: RowField; text: string }
   | { code: 'unsupported_unit'; field: RowField; unit: string }
-  | { code: 'same_column' };
+  | { code: 'same_column' }
+  | { code: 'matrix_layout' };
 
 export interface SlopeWarning {
   rowIndex: number;

@@ -41,6 +41,9 @@ export function describeImportProblem(problem: ImportProblem): string {
   if (problem.code === 'same_column') {
     return 'Choose different columns for the draft and the displacement.';
   }
+  if (problem.code === 'matrix_layout') {
+    return 'Each row seems to hold the displacements of several drafts. Give each draft a row of its own.';
+  }
   if (problem.code !== 'unreadable_cell' && problem.code !== 'unsupported_unit') {
     return describeRowProblem(problem);
   }
