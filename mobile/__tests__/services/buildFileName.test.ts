@@ -6,6 +6,7 @@ test.each([
   ['markup', '<script>', '-script-.pdf'],
   ['a formula', '=1+1', '=1+1.pdf'],
   ['URI syntax', 'RB #4 %2F?', 'RB -4 -2F-.pdf'],
+  ['square brackets', 'RB 204 [old]', 'RB 204 -old-.pdf'],
   ['line breaks', 'RB\r\n204\t', 'RB 204.pdf'],
   ['a right-to-left override', 'RB\u202Eexe', 'RB-exe.pdf'],
   ['emoji and non-Latin scripts', 'Дунай 长江 🚢', 'Дунай 长江 🚢.pdf'],
