@@ -1,4 +1,4 @@
-import { postMembership } from '@bargemark/mobile/api/account';
+import { deleteOtherSessions, postMembership } from '@bargemark/mobile/api/account';
 import { openMemberDatabase } from '@bargemark/mobile/core/database/database';
 import { listOutboxEntries } from '@bargemark/mobile/core/database/outbox';
 import { deleteAccount } from '@bargemark/mobile/services/account/deleteAccount';
@@ -6,7 +6,7 @@ import { switchMembership } from '@bargemark/mobile/services/account/switchMembe
 
 import { createFirm, fetchServerSurveys } from '../support/firm';
 import { createInvitation } from '../support/mailedCodes';
-import { dropResponse, respondWithError } from '../sync/support/network';
+import { dropRequest, dropResponse, respondWithError } from '../sync/support/network';
 import { closePhones, startPhone, type Phone } from '../sync/support/phone';
 import { addPhoto, createDraft, signSurvey } from '../sync/support/surveyActions';
 
@@ -33,6 +33,16 @@ async function startPhoneWithPendingSurvey() {
 
 function refuseNextUpload({ network }: Phone) {
   network.interceptNext('POST /outbox', respondWithError(403, 'forbidden'));
+}
+
+async function syncAfterRevocation(phone: Phone) {
+  await phone.syncUntilSignedOut();
+  // The fake storages resolve in microtasks, so the clean-up that follows ends within this turn.
+  await new Promise(setImmediate);
+}
+
+async function listStoredOutbox({ device }: Phone, memberId: string) {
+  return (await openMemberDatabase(device.sqlite, memberId)).read(listOutboxEntries);
 }
 
 describe('switchMembership', () => {
@@ -91,10 +101,38 @@ describe('deleteAccount', () => {
 
     await deleteAccount(session, phone.context, firm.surveyor.password);
 
-    const database = await openMemberDatabase(phone.device.sqlite, firm.surveyor.member.id);
-    expect(await database.read(listOutboxEntries)).toEqual([]);
+    expect(await listStoredOutbox(phone, firm.surveyor.member.id)).toEqual([]);
     expect(phone.device.photoStorage.files.size).toBe(0);
     expect(phone.device.secureStorage.items.size).toBe(0);
+  });
+
+  test('deletes the pending changes at the next start if the response is lost', async () => {
+    const { firm, phone, session } = await startPhoneWithPendingSurvey();
+    refuseNextUpload(phone);
+    phone.network.interceptNext('POST /account/delete', (...parameters) =>
+      dropResponse(...parameters).finally(() => phone.setOnline(false)),
+    );
+    await expect(deleteAccount(session, phone.context, firm.surveyor.password)).rejects.toThrow();
+    await phone.waitUntilIdle();
+
+    await phone.restartApp();
+    await syncAfterRevocation(phone);
+
+    expect(await listStoredOutbox(phone, firm.surveyor.member.id)).toEqual([]);
+    expect(phone.device.photoStorage.files.size).toBe(0);
+  });
+
+  test('keeps the pending changes at a later revocation if the request is lost', async () => {
+    const { firm, phone, session } = await startPhoneWithPendingSurvey();
+    refuseNextUpload(phone);
+    phone.network.interceptNext('POST /account/delete', dropRequest);
+    await expect(deleteAccount(session, phone.context, firm.surveyor.password)).rejects.toThrow();
+    await phone.waitUntilIdle();
+
+    await deleteOtherSessions((await startPhone(firm.surveyor)).context.http);
+    await syncAfterRevocation(phone);
+
+    expect(await listStoredOutbox(phone, firm.surveyor.member.id)).not.toEqual([]);
   });
 
   test('deletes nothing if the password is wrong', async () => {

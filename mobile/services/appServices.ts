@@ -1,6 +1,7 @@
 import type { Device } from '../core/device/device';
 import { createHttpClient, type HttpClient } from '../core/http/httpClient';
 
+import { watchPendingDeletion } from './account/deleteAccount';
 import { createSessionManager, type SessionManager } from './session/sessionManager';
 
 export interface AppServices {
@@ -12,7 +13,9 @@ export interface AppServices {
 
 export function createAppServices(device: Device): AppServices {
   const publicHttp = createHttpClient(device.axios, device.clock);
-  return { device, publicHttp, session: createSessionManager(device, publicHttp) };
+  const session = createSessionManager(device, publicHttp);
+  watchPendingDeletion(session, device);
+  return { device, publicHttp, session };
 }
 
 /** Syncs for the signed-in member, whether or not a screen is open. */
