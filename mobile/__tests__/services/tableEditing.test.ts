@@ -75,9 +75,15 @@ test('applies a typed row when another row is selected', () => {
 });
 
 test('keeps a half-typed row when another row is selected', () => {
-  const { input } = applyEdits([...typeRow('0.5', ''), SELECT_FIRST_ROW]);
+  const { input } = applyEdits([...typeRow('', '100'), SELECT_FIRST_ROW]);
 
-  expect(input).toMatchObject({ texts: { draftM: '0.5' }, errors: { tonnes: 'Required' } });
+  expect(input).toMatchObject({ texts: { tonnes: '100' }, errors: { draftM: 'Required' } });
+});
+
+test('selects the row that was found by typing its draft', () => {
+  const { input } = applyEdits([...typeRow('1', ''), SELECT_FIRST_ROW]);
+
+  expect(input).toMatchObject({ rowIndex: 0, texts: { draftM: '1.00', tonnes: '500' } });
 });
 
 test('refuses a row beyond the limit', () => {

@@ -86,9 +86,11 @@ export function applyInput(state: TableEditState): TableEditState {
   };
 }
 
-/** Applies the input first, so that selecting another row loses no typed text. */
+/** Applies the input first, so that no typed row is lost. A draft alone was a search for `row`. */
 function selectRow(previousState: TableEditState, row: DisplacementRow): TableEditState {
-  const state = applyInput(previousState);
+  const { rows, input } = previousState;
+  const isSearch = input.rowIndex === null && input.texts.tonnes.trim() === '';
+  const state = isSearch ? createEditState(rows) : applyInput(previousState);
   const rowIndex = state.rows.indexOf(row);
   if (state.input.isChanged || rowIndex === -1) return state;
 
