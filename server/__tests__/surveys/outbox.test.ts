@@ -1,4 +1,6 @@
 import { createId } from '../../../domain/__tests__/builders';
+import { upsertClient } from '../../src/clients/queries';
+import { withChange } from '../../src/database/transactions';
 import { putMember } from '../support/accounts';
 import { getRefusal, pullPage } from '../support/apiClient';
 import {
@@ -9,6 +11,7 @@ import {
   postCommand,
   pushCommand,
 } from '../support/firm';
+import { waitUntil } from '../support/serverProcess';
 import { setUpServer } from '../support/testServer';
 
 const server = setUpServer();
@@ -100,6 +103,20 @@ test("gives the loser of a race a conflict with the winner's survey", async () =
   const [winner, loser] = responses.sort((a, b) => a.status - b.status);
   expect(getRefusal(loser)).toBe('409 version_conflict');
   expect(loser.body.survey).toEqual(winner.body.survey);
+});
+
+test('gives a save the references as the write before it left them (sync rule 11)', async () => {
+  const lockWaitSql = `SELECT FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  let pendingSave;
+
+  await withChange(server.dependencies.pool, firm.orgId, async (change) => {
+    pendingSave = pushCommand(firm.surveyor, buildSave(firm));
+    await waitUntil(async () => (await server.query(lockWaitSql)).rowCount);
+    await upsertClient(change, firm.clientId, { name: 'Renamed' });
+  });
+
+  expect((await pendingSave).clientName).toBe('Renamed');
 });
 
 test.each([0, 1, 2])(

@@ -2,7 +2,13 @@ import type { Member } from '@bargemark/domain';
 import sql, { type Sql } from 'sql-template-tag';
 
 import type { User } from '../account/queries';
-import { matchesRow, queryOptionalRow, queryRows, type Database } from '../database/pool';
+import {
+  matchesRow,
+  prepareStatement,
+  queryOptionalRow,
+  queryRows,
+  type Database,
+} from '../database/pool';
 import { MEMBER_COLUMNS } from '../members/queries';
 
 export interface RevokedSession {
@@ -17,9 +23,9 @@ export function findSessionMember(
 ): Promise<(Member & { userId: string; accessVersion: number }) | null> {
   return queryOptionalRow(
     database,
-    sql`
+    prepareStatement(sql`
       SELECT ${MEMBER_COLUMNS}, access_version AS "accessVersion" FROM members
-      WHERE id = (SELECT member_id FROM sessions WHERE id = ${sessionId}) AND status = 'active'`,
+      WHERE id = (SELECT member_id FROM sessions WHERE id = ${sessionId}) AND status = 'active'`),
   );
 }
 

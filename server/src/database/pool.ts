@@ -1,4 +1,5 @@
-import { Pool, TypeOverrides, types, type QueryResultRow } from 'pg';
+import { hash } from 'node:crypto';
+import { Pool, TypeOverrides, types, type QueryConfig, type QueryResultRow } from 'pg';
 import type { Logger } from 'pino';
 import type { Sql } from 'sql-template-tag';
 
@@ -24,6 +25,8 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
     connectionString: databaseUrl,
     types: createTypeParsers(),
     max: MAX_CONNECTION_COUNT,
+    // A connection sends concurrent queries without waiting, and PostgreSQL runs them in order.
+    pipeline: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     // A process that hangs must not hold an organization's row lock against the other processes.
@@ -37,9 +40,17 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
   return pool;
 }
 
+/**
+ * Names `statement`, so each connection parses it once and can reuse its plan. This suits frequent
+ * access by key, where planning takes longer than execution and does not depend on the values.
+ */
+export function prepareStatement({ text, values }: Sql): QueryConfig {
+  return { name: hash('sha1', text), text, values };
+}
+
 export async function queryRows<Row extends QueryResultRow>(
   database: Database,
-  statement: Sql,
+  statement: QueryConfig,
 ): Promise<Row[]> {
   const { rows } = await database.query<Row>(statement);
   return rows;
@@ -47,7 +58,7 @@ export async function queryRows<Row extends QueryResultRow>(
 
 export async function queryOptionalRow<Row extends QueryResultRow>(
   database: Database,
-  statement: Sql,
+  statement: QueryConfig,
 ): Promise<Row | null> {
   const [row] = await queryRows<Row>(database, statement);
   return row ?? null;
@@ -56,7 +67,7 @@ export async function queryOptionalRow<Row extends QueryResultRow>(
 /** Returns the row of a `statement` that always yields one. */
 export async function queryRow<Row extends QueryResultRow>(
   database: Database,
-  statement: Sql,
+  statement: QueryConfig,
 ): Promise<Row> {
   const row = await queryOptionalRow<Row>(database, statement);
   if (!row) throw new Error(`Statement returned no row: ${statement.text}`);
@@ -64,7 +75,7 @@ export async function queryRow<Row extends QueryResultRow>(
 }
 
 /** Runs `statement` and returns whether it selected or changed a row. */
-export async function matchesRow(database: Database, statement: Sql): Promise<boolean> {
+export async function matchesRow(database: Database, statement: QueryConfig): Promise<boolean> {
   const { rowCount } = await database.query(statement);
   return Boolean(rowCount);
 }

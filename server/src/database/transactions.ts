@@ -2,7 +2,7 @@ import type { SendBackMode } from '@bargemark/domain';
 import type { Pool } from 'pg';
 import sql from 'sql-template-tag';
 
-import { queryRow, type Database } from './pool';
+import { prepareStatement, queryRow, type Database } from './pool';
 
 /** A transaction that holds an organization's row lock. Every write to a synced row needs one. */
 export interface Change {
@@ -51,9 +51,9 @@ export function withSnapshot<Result>(pool: Pool, operation: Operation<Result>): 
 export async function beginChange(transaction: Database, orgId: string): Promise<Change> {
   const row = await queryRow<Pick<Change, 'sequence' | 'sendBackMode'>>(
     transaction,
-    sql`
+    prepareStatement(sql`
       UPDATE organizations SET change_sequence = change_sequence + 1 WHERE id = ${orgId}
-      RETURNING change_sequence AS sequence, send_back_mode AS "sendBackMode"`,
+      RETURNING change_sequence AS sequence, send_back_mode AS "sendBackMode"`),
   );
   return { transaction, orgId, ...row };
 }

@@ -6,7 +6,7 @@ import {
   type SurveyCommand,
 } from '@bargemark/domain';
 
-import { withChange, type Change } from '../database/transactions';
+import { beginChange, withTransaction, type Change } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { NotFoundError } from '../errors';
 import { notifyStatusChange } from '../notifications/notifyStatusChange';
@@ -14,8 +14,13 @@ import { deleteUnlistedPhotoFiles } from '../photos/queries';
 import { issueVerificationToken } from '../verification/queries';
 
 import { applyRules } from './applyRules';
-import { findCommandTarget, incrementSurveyCounter, storeCommandResult } from './queries';
-import { loadReferences } from './references';
+import {
+  findCommandTarget,
+  getVisibleReferences,
+  incrementSurveyCounter,
+  storeCommandResult,
+} from './queries';
+import { loadStoredReferences } from './references';
 
 function completeSurvey(
   { config, geocoder }: Dependencies,
@@ -36,8 +41,15 @@ export function executeCommand(
   actor: Actor,
   command: SurveyCommand,
 ): Promise<Survey | null> {
-  return withChange(dependencies.pool, actor.orgId, async (change) => {
-    const target = await findCommandTarget(change.transaction, actor, command);
+  return withTransaction(dependencies.pool, async (transaction) => {
+    // One round trip. The statements run in this order, so both reads happen under the row lock.
+    const [change, target, payloadReferences] = await Promise.all([
+      beginChange(transaction, actor.orgId),
+      findCommandTarget(transaction, actor, command),
+      command.kind === 'survey.save'
+        ? getVisibleReferences(transaction, actor, command.surveyId, command.payload)
+        : null,
+    ]);
     const storedSurvey = target?.survey ?? null;
     if (target?.isRepeated) {
       return storedSurvey && canViewSurvey(actor, storedSurvey) ? storedSurvey : null;
@@ -46,12 +58,13 @@ export function executeCommand(
     if (target && !storedSurvey) throw new NotFoundError('survey', command.surveyId);
 
     const { sendBackMode } = change;
-    const references = await loadReferences(change, actor, command, storedSurvey);
+    const references =
+      payloadReferences ?? (await loadStoredReferences(change, actor, command, storedSurvey));
     const result = applyRules(storedSurvey, command, { actor, references, sendBackMode });
     const survey = result && (await completeSurvey(dependencies, change, result));
     await storeCommandResult(change, actor, command, survey);
 
-    if (storedSurvey) await deleteUnlistedPhotoFiles(change.transaction, storedSurvey, survey);
+    if (storedSurvey) await deleteUnlistedPhotoFiles(transaction, storedSurvey, survey);
     if (survey && survey.status !== storedSurvey?.status) {
       await notifyStatusChange(change, dependencies.mailQueue, actor, survey);
     }

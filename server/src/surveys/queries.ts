@@ -10,7 +10,13 @@ import sql, { type Sql } from 'sql-template-tag';
 
 import { selectBarge } from '../barges/queries';
 import { selectClient } from '../clients/queries';
-import { matchesRow, queryOptionalRow, queryRow, type Database } from '../database/pool';
+import {
+  matchesRow,
+  prepareStatement,
+  queryOptionalRow,
+  queryRow,
+  type Database,
+} from '../database/pool';
 import type { Change } from '../database/transactions';
 import { NotFoundError } from '../errors';
 
@@ -31,12 +37,12 @@ export function findCommandTarget(
 ): Promise<CommandTarget | null> {
   return queryOptionalRow(
     database,
-    sql`
+    prepareStatement(sql`
       WITH item AS (
         SELECT survey_id FROM outbox_items WHERE member_id = ${actor.id} AND id = ${command.id}
       )
       SELECT EXISTS (SELECT FROM item) AS "isRepeated", document AS survey
-      FROM surveys WHERE id = coalesce((SELECT survey_id FROM item), ${command.surveyId})`,
+      FROM surveys WHERE id = coalesce((SELECT survey_id FROM item), ${command.surveyId})`),
   );
 }
 
@@ -58,7 +64,7 @@ export function getVisibleReferences(
 ): Promise<SurveyReferences> {
   return queryRow(
     database,
-    sql`
+    prepareStatement(sql`
       SELECT
         (SELECT to_json(client) FROM (${selectClient(actor.orgId, clientId)}) client) AS client,
         (SELECT to_json(barge) FROM (${selectBarge(actor, bargeId)}) barge) AS barge,
@@ -70,7 +76,7 @@ export function getVisibleReferences(
           WHERE linked_survey_id = ${linkedSurveyId} AND id <> ${surveyId}
             AND load_condition = 'loaded' AND status <> 'rejected' AND ${isSurveyVisible(actor)}
           ORDER BY survey_number
-        ) AS "siblingSurveyNumbers"`,
+        ) AS "siblingSurveyNumbers"`),
   );
 }
 
@@ -125,10 +131,10 @@ export async function storeCommandResult(
   const write = survey ? buildUpsert(change, survey) : buildDeletion(change, command.surveyId);
   const isStored = await matchesRow(
     change.transaction,
-    sql`
+    prepareStatement(sql`
       WITH written AS (${write} RETURNING id)
       INSERT INTO outbox_items (member_id, id, survey_id)
-      SELECT ${actor.id}, ${command.id}, id FROM written`,
+      SELECT ${actor.id}, ${command.id}, id FROM written`),
   );
   // The row lock does not keep another organization from inserting the same id first.
   if (!isStored) throw new NotFoundError('survey', command.surveyId);

@@ -11,16 +11,14 @@ const NO_REFERENCES: SurveyReferences = {
   siblingSurveyNumbers: [],
 };
 
-/** Loads the records that the rules of `command` read. */
-export async function loadReferences(
+/** Loads the references of `storedSurvey` that the rules of `command` read. */
+export async function loadStoredReferences(
   change: Change,
   actor: Actor,
   command: SurveyCommand,
   storedSurvey: Survey | null,
 ): Promise<SurveyReferences> {
   switch (command.kind) {
-    case 'survey.save':
-      return getVisibleReferences(change.transaction, actor, command.surveyId, command.payload);
     case 'survey.submit':
       if (!storedSurvey) return NO_REFERENCES;
       return getVisibleReferences(change.transaction, actor, command.surveyId, storedSurvey);
@@ -32,6 +30,7 @@ export async function loadReferences(
         ...NO_REFERENCES,
         linkedSurvey: await findSurvey(change, storedSurvey.linkedSurveyId),
       };
+    case 'survey.save':
     case 'survey.delete':
     case 'survey.return':
     case 'survey.reject':

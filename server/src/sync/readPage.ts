@@ -42,14 +42,15 @@ async function readRecords(
   actor: Actor,
   range: SequenceRange,
 ): Promise<Pick<RawPage, keyof typeof NO_RECORDS>> {
-  return {
-    members: await listMembers(snapshot, actor, range),
-    clients: await listClients(snapshot, actor, range),
-    barges: await listBarges(snapshot, actor, range),
-    surveys: await listSurveyDocuments(snapshot, actor, range),
-    notifications: await listNotifications(snapshot, actor, range),
-    deletions: await listDeletions(snapshot, actor, range),
-  };
+  const [members, clients, barges, surveys, notifications, deletions] = await Promise.all([
+    listMembers(snapshot, actor, range),
+    listClients(snapshot, actor, range),
+    listBarges(snapshot, actor, range),
+    listSurveyDocuments(snapshot, actor, range),
+    listNotifications(snapshot, actor, range),
+    listDeletions(snapshot, actor, range),
+  ]);
+  return { members, clients, barges, surveys, notifications, deletions };
 }
 
 /** Reads the page after `cursor`. A page is a range of whole sequence values (sync rule 12). */
