@@ -90,8 +90,8 @@ test('ends a page of large tables after about 1 MB', async () => {
   expect(pages.map((page) => page.barges.length)).toEqual([4, 1]);
 });
 
-test('compresses a page', async () => {
-  await createSurvey(firm, 'approved');
+test('compresses a large page', async () => {
+  await createClientsInOneChange(100);
 
   const response = await firm.broker.api.get('/sync').set('Accept-Encoding', 'gzip');
 

@@ -9,6 +9,8 @@ import { serializeError } from '../logger';
 
 // Higher levels cost more time on a first sync than their smaller pages save.
 const COMPRESSION_LEVEL = 1;
+// A smaller body, such as one survey, fits in TCP's initial window and would arrive no sooner.
+const MIN_COMPRESSED_BYTE_COUNT = 8_192;
 
 function addRequestContext(request: Request, response: Response, entry: object): object {
   const route = request.route as { path: string } | undefined;
@@ -51,6 +53,7 @@ export function setSecurityHeaders(): RequestHandler[] {
 export function compressResponses(): RequestHandler {
   return compression({
     level: COMPRESSION_LEVEL,
+    threshold: MIN_COMPRESSED_BYTE_COUNT,
     brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: COMPRESSION_LEVEL } },
   });
 }
