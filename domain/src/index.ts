@@ -27,6 +27,7 @@ export * from './tableImport/parseTableText';
 export * from './tableImport/rowProblems';
 export * from './tableImport/slopeWarnings';
 export * from './tableImport/suggestImportSettings';
+export * from './tableImport/suggestTableDensity';
 export * from './types/account';
 export * from './types/activityReport';
 export * from './types/calculation';

@@ -45,10 +45,10 @@ describe('the import', () => {
   });
 
   test('saves a density of 1 after the unit is changed to m³', async () => {
-    await pasteLines('1.0\t800', '2.0\t1600');
-    await enterText('Water density of the table', '1.025');
+    await pasteLines('Draft\tDisplacement SW', '1.0\t800', '2.0\t1600');
+    await screen.findByDisplayValue('1.025');
 
-    await chooseOption('Displacement', 'Column B, m³');
+    await chooseOption('Displacement', /^Column B, m³/);
 
     expect(await replaceTable()).toMatchObject({ rows: [{ tonnes: 800 }, {}], tableDensity: 1 });
   });

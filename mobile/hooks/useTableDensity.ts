@@ -13,10 +13,12 @@ interface TableDensityInput {
   fieldProps: TextFieldProps;
 }
 
-/** Holds the typed water density of a table, starting from the one that `barge` has. */
-export function useTableDensity({ displacementTable }: Barge): TableDensityInput {
-  const [initialText] = useState(formatDecimalText(displacementTable?.tableDensity ?? 1, 3));
-  const [text, setText] = useState(initialText);
+/** Holds a table's typed water density, which starts as `statedDensity` or else that of `barge`. */
+export function useTableDensity(barge: Barge, statedDensity?: number | null): TableDensityInput {
+  const [bargeDensity] = useState(barge.displacementTable?.tableDensity ?? 1);
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const initialText = formatDecimalText(statedDensity ?? bargeDensity, 3);
+  const text = typedText ?? initialText;
   const { value, error } = parseDecimalText(text, densitySchema);
   return {
     value,
@@ -25,10 +27,12 @@ export function useTableDensity({ displacementTable }: Barge): TableDensityInput
       label: 'Water density of the table',
       unit: 't/m³',
       keyboardType: 'decimal-pad',
+      // iOS then adds a Done button to the keypad, which has no return key.
+      returnKeyType: 'done',
       hint: 'As printed on it: 1.000 is fresh water, 1.025 sea water.',
       value: text,
       error,
-      onChangeText: setText,
+      onChangeText: setTypedText,
     },
   };
 }

@@ -39,7 +39,7 @@ function createTable(
 
 function TableImport({ barge }: TableImportProps): ReactElement {
   const { choices, preview, fault, setChoices, pickFile, pasteText } = useTableImport(barge);
-  const density = useTableDensity(barge);
+  const density = useTableDensity(barge, preview?.statedDensity);
   const saveTable = useTableSaving(barge, preview?.result.status === 'valid');
 
   if (!choices || !preview) {

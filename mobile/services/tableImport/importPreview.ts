@@ -2,6 +2,7 @@ import {
   getGridColumns,
   importTable,
   suggestImportSettings,
+  suggestTableDensity,
   type BargeFields,
   type DecimalSeparator,
   type GridColumn,
@@ -25,6 +26,8 @@ export interface ImportChoices {
 export interface ImportPreview {
   columns: GridColumn[];
   settings: ImportSettings;
+  /** Null unless the source states the water density. */
+  statedDensity: number | null;
   result: ImportResult;
 }
 
@@ -44,5 +47,10 @@ export function createImportPreview(choices: ImportChoices, barge: BargeFields):
   const { grid } = choices.sheet;
   const hints = { bargeDepthM: barge.depth, decimalSeparator: choices.answer?.decimalSeparator };
   const settings = { ...suggestImportSettings(grid, hints), ...choices.settings };
-  return { columns: getGridColumns(grid), settings, result: importTable(grid, settings) };
+  return {
+    columns: getGridColumns(grid),
+    settings,
+    statedDensity: suggestTableDensity(grid, settings),
+    result: importTable(grid, settings),
+  };
 }
