@@ -25,6 +25,7 @@ export type RowTone = 'warning' | 'danger';
 interface CellsProps {
   texts: string[];
   tone?: RowTone | 'muted';
+  allowFontScaling?: boolean;
 }
 
 interface DecimalCounts {
@@ -63,7 +64,7 @@ export function getRowLabel({ row, rowNumber, tone }: RowCellsProps): string {
   return tone ? `${label}, needs checking` : label;
 }
 
-function Cells({ texts, tone }: CellsProps): ReactElement {
+function Cells({ texts, tone, allowFontScaling }: CellsProps): ReactElement {
   return (
     <View className="flex-row items-center gap-1 px-4 py-2">
       {texts.map((text, index) => (
@@ -74,6 +75,7 @@ function Cells({ texts, tone }: CellsProps): ReactElement {
           className={COLUMN_CLASSES[index]}
           numberOfLines={1}
           adjustsFontSizeToFit
+          allowFontScaling={allowFontScaling}
         >
           {text}
         </AppText>
@@ -85,7 +87,8 @@ function Cells({ texts, tone }: CellsProps): ReactElement {
 export function HeadingCells(): ReactElement {
   return (
     <View aria-hidden>
-      <Cells texts={HEADINGS} tone="muted" />
+      {/* The headings already fill their columns on a small phone. */}
+      <Cells texts={HEADINGS} tone="muted" allowFontScaling={false} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { findRowProblems, type Barge } from '@bargemark/domain';
 import { useMemo, useReducer, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { RecordLoader } from '../../components/admin/RecordLoader';
 import { useToast } from '../../components/feedback/Toast';
@@ -70,11 +70,26 @@ function TableEditor({ barge }: TableEditorProps): ReactElement {
 
   return (
     <Screen title="Edit table" subtitle={joinDetails(barge.name, formatTableRange(rows))}>
-      <View className="w-full max-w-2xl flex-1 gap-2 self-center px-4 py-3">
-        <SegmentedField options={TAB_OPTIONS} value={tab} onChange={setTab} />
-        {tab === 'rows' ? (
-          <>
-            <RowInputCard input={input} issues={issues} onEdit={dispatch} />
+      <View className="w-full max-w-2xl flex-1 self-center">
+        {/* With a large system font the controls scroll, so that the list keeps some height. */}
+        <ScrollView
+          className="grow-0"
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+        >
+          <View className="gap-2 px-4 pb-2 pt-3">
+            <SegmentedField options={TAB_OPTIONS} value={tab} onChange={setTab} />
+            {tab === 'rows' ? (
+              <RowInputCard input={input} issues={issues} onEdit={dispatch} />
+            ) : (
+              <ContentCard>
+                <TextField {...density.fieldProps} />
+              </ContentCard>
+            )}
+          </View>
+        </ScrollView>
+        {tab === 'rows' && (
+          <View className="grow basis-1/3 px-4 pb-3">
             <RowList
               rows={rows}
               issues={issues}
@@ -82,11 +97,7 @@ function TableEditor({ barge }: TableEditorProps): ReactElement {
               scrollTarget={state.scrollTarget}
               onEdit={dispatch}
             />
-          </>
-        ) : (
-          <ContentCard>
-            <TextField returnKeyType="done" {...density.fieldProps} />
-          </ContentCard>
+          </View>
         )}
       </View>
       <ActionBar>

@@ -1,10 +1,10 @@
 import { SURVEY_TYPES } from '@bargemark/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
 
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryState } from '../../../components/feedback/QueryState';
+import { WrappingRow } from '../../../components/layout/WrappingRow';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { listComparableSurveys } from '../../../services/compare/compareQueries';
 import {
@@ -17,16 +17,12 @@ import {
 import { ComparisonResult } from './ComparisonResult';
 import { SurveyChoice } from './SurveyChoice';
 
-// At the default font size. With larger text, the two choices stack.
-const MIN_CHOICE_WIDTH = 130;
-
 interface BargeComparisonProps {
   bargeId: string | null;
   initialIds?: ChosenSurveyIds;
 }
 
 export function BargeComparison({ bargeId, initialIds = {} }: BargeComparisonProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
   const [chosenIds, setChosenIds] = useState(initialIds);
   const query = useDatabaseQuery(
     ['comparableSurveys', bargeId],
@@ -45,19 +41,18 @@ export function BargeComparison({ bargeId, initialIds = {} }: BargeComparisonPro
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-2">
+      <WrappingRow>
         {SURVEY_TYPES.map((type) => (
-          <View key={type} className="grow" style={{ width: MIN_CHOICE_WIDTH * fontScale }}>
-            <SurveyChoice
-              type={type}
-              candidates={surveys.filter((survey) => survey.type === type)}
-              survey={pair[type]}
-              suggestion={suggestions[type]}
-              onChange={(surveyId) => setChosenIds({ ...chosenIds, [type]: surveyId })}
-            />
-          </View>
+          <SurveyChoice
+            key={type}
+            type={type}
+            candidates={surveys.filter((survey) => survey.type === type)}
+            survey={pair[type]}
+            suggestion={suggestions[type]}
+            onChange={(surveyId) => setChosenIds({ ...chosenIds, [type]: surveyId })}
+          />
         ))}
-      </View>
+      </WrappingRow>
       {loading && discharge ? (
         <ComparisonResult
           loading={loading}

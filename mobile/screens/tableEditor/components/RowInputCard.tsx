@@ -1,9 +1,10 @@
 import type { RowField } from '@bargemark/domain';
 import { useRef, type ReactElement } from 'react';
-import { View, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { NEXT_FIELD_PROPS } from '../../../components/form/nextFieldProps';
 import { TextField, type TextFieldProps } from '../../../components/form/TextField';
+import { WrappingRow } from '../../../components/layout/WrappingRow';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { AppText } from '../../../components/ui/AppText';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
@@ -41,25 +42,21 @@ export function RowInputCard({ input, issues, onEdit }: RowInputCardProps): Reac
 
   return (
     <ContentCard contentClassName="gap-2 p-3">
-      <View className="flex-row gap-2">
-        <View className="flex-[2]">
-          <TextField
-            ref={draftFieldRef}
-            unit="m"
-            {...getFieldProps('draftM')}
-            {...NEXT_FIELD_PROPS}
-          />
-        </View>
-        <View className="flex-[3]">
-          <TextField
-            unit="t"
-            returnKeyType="done"
-            submitBehavior={input.isChanged && rowIndex === null ? 'submit' : 'blurAndSubmit'}
-            onSubmitEditing={input.isChanged ? handleApply : undefined}
-            {...getFieldProps('tonnes')}
-          />
-        </View>
-      </View>
+      <WrappingRow>
+        <TextField
+          ref={draftFieldRef}
+          unit="m"
+          {...getFieldProps('draftM')}
+          {...NEXT_FIELD_PROPS}
+        />
+        <TextField
+          unit="t"
+          returnKeyType="done"
+          submitBehavior={input.isChanged && rowIndex === null ? 'submit' : 'blurAndSubmit'}
+          onSubmitEditing={input.isChanged ? handleApply : undefined}
+          {...getFieldProps('tonnes')}
+        />
+      </WrappingRow>
       {issueMessage && (
         <AppText variant="detail" color={issues.tone} accessibilityLiveRegion="polite">
           {issueMessage}

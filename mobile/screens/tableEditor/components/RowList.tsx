@@ -1,5 +1,5 @@
 import type { DisplacementRow } from '@bargemark/domain';
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Divider, TouchableRipple } from 'react-native-paper';
 
@@ -16,6 +16,9 @@ import { COLORS } from '../../../constants/colors';
 import { MIN_TOUCH_SIZE } from '../../../constants/theme';
 import type { TableEdit } from '../../../services/organization/tableEditing';
 import type { RowIssues } from '../rowIssues';
+
+// At the default font size.
+const CELLS_HEIGHT = 36;
 
 interface RowButtonProps extends RowCellsProps {
   height: number;
@@ -62,16 +65,20 @@ export const RowList = memo(function RowList({
   onEdit,
 }: RowListProps): ReactElement {
   const listRef = useRef<FlatList<DisplacementRow>>(null);
+  // A message above the list shortens it, and the target is then centred again.
+  const [listHeight, setListHeight] = useState(0);
   const decimalCounts = useMemo(() => getDecimalCounts(rows), [rows]);
   // A fixed height lets the list jump to any row without measuring those before it.
-  const rowHeight = Math.round(MIN_TOUCH_SIZE * Math.max(1, useWindowDimensions().fontScale));
+  const rowHeight = Math.max(
+    MIN_TOUCH_SIZE,
+    Math.round(CELLS_HEIGHT * useWindowDimensions().fontScale),
+  );
 
   useEffect(() => {
     const targetIndex = rows.findIndex((row) => row === scrollTarget);
     if (targetIndex === -1) return;
-    const firstVisibleIndex = Math.max(0, targetIndex - 1);
-    listRef.current?.scrollToOffset({ offset: firstVisibleIndex * rowHeight, animated: false });
-  }, [rows, scrollTarget, rowHeight]);
+    listRef.current?.scrollToIndex({ index: targetIndex, viewPosition: 0.5, animated: false });
+  }, [rows, scrollTarget, listHeight]);
 
   return (
     <View className="flex-1 overflow-hidden" style={CARD_STYLE}>
@@ -83,6 +90,7 @@ export const RowList = memo(function RowList({
         keyExtractor={({ draftM }) => String(draftM)}
         getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
         windowSize={7}
+        onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         renderItem={({ item, index }) => (

@@ -45,7 +45,7 @@ export function ColumnField<Unit extends ColumnUnit>({
   }
 
   return (
-    <View className="flex-1">
+    <View>
       <OptionPicker
         label={label}
         options={options}

@@ -1,8 +1,8 @@
 import { DISPLACEMENT_UNITS, DRAFT_UNITS, type ImportSettings } from '@bargemark/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { SelectField } from '../../../components/form/SelectField';
+import { WrappingRow } from '../../../components/layout/WrappingRow';
 import type { ImportChoices, ImportPreview } from '../../../services/tableImport/importPreview';
 import { ROW_FIELD_LABELS } from '../../../utils/formatTable';
 
@@ -44,7 +44,7 @@ export function ImportSettingsFields({
           onChange={handleSheetChange}
         />
       )}
-      <View className="flex-row gap-2">
+      <WrappingRow>
         <ColumnField
           label={ROW_FIELD_LABELS.draftM}
           columns={columns}
@@ -65,7 +65,7 @@ export function ImportSettingsFields({
             handleSettingsChange({ displacementColumnIndex, displacementUnit })
           }
         />
-      </View>
+      </WrappingRow>
       {question && (
         <SeparatorField
           question={question}
