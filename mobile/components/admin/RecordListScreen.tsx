@@ -5,6 +5,8 @@ import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useMembership } from '../../hooks/useServices';
 import { getSyncStates } from '../../services/organization/recordQueries';
+import { joinDetails } from '../../utils/formatText';
+import { matchesSearch } from '../../utils/matchesSearch';
 import { EmptyState } from '../feedback/EmptyState';
 import { QueryState } from '../feedback/QueryState';
 import { SearchField } from '../form/SearchField';
@@ -26,9 +28,8 @@ interface RecordListScreenProps {
   onOpen: (recordId: string) => void;
 }
 
-function matchesSearch({ title, detailLines, badge }: RecordItem, searchText: string): boolean {
-  const itemText = [title, ...detailLines, badge?.label].join('\n');
-  return itemText.toLowerCase().includes(searchText.trim().toLowerCase());
+function getItemText({ title, detailLines, badge }: RecordItem): string {
+  return joinDetails(title, ...detailLines, badge?.label);
 }
 
 /** A searchable list of members, clients or barges, with the sync state of each. */
@@ -59,7 +60,7 @@ export function RecordListScreen({
     <Screen title={title} subtitle={organization?.name} headerAction={SYNC_BUTTON}>
       <ListContent
         {...refreshProps}
-        data={items.filter((item) => matchesSearch(item, searchText))}
+        data={items.filter((item) => matchesSearch(getItemText(item), searchText))}
         renderItem={({ item }) => (
           <RecordCard item={item} syncState={syncStates[item.id]} onPress={() => onOpen(item.id)} />
         )}
