@@ -1,5 +1,5 @@
 import type { ActivityReportRow } from '@bargemark/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
@@ -29,13 +29,19 @@ interface BarChartProps {
 
 function Bar({ tonnes, maxTonnes, color }: BarProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  // react-native-svg resolves a percentage once, and keeps that shape when its view is resized.
+  const [width, setWidth] = useState(0);
   const plotPercent = Math.max(100 - FIGURE_WIDTH_PERCENT * fontScale, MIN_PLOT_WIDTH_PERCENT);
   const widthPercent = maxTonnes > 0 ? (plotPercent * tonnes) / maxTonnes : 0;
   return (
     <View className="flex-row items-center gap-1.5">
-      <View className="min-w-0.5" style={{ width: `${widthPercent}%` }}>
-        <Svg width="100%" height={BAR_HEIGHT}>
-          <Rect width="100%" height={BAR_HEIGHT} rx={BAR_RADIUS} fill={COLORS[color]} />
+      <View
+        className="min-w-0.5"
+        style={{ width: `${widthPercent}%` }}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        <Svg width={width} height={BAR_HEIGHT}>
+          <Rect width={width} height={BAR_HEIGHT} rx={BAR_RADIUS} fill={COLORS[color]} />
         </Svg>
       </View>
       <AppText variant="detail" color="muted" className="flex-1">
