@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useConfirmation } from '../components/feedback/Confirmation';
-import { useToast } from '../components/feedback/Toast';
 
 import { useAction } from './useAction';
-import { useDiscardGuard } from './useDiscardGuard';
+import { useScreenClosing } from './useScreenClosing';
 
 export interface ClosingAction<Result = unknown> {
   /** Asked before `perform`. */
@@ -24,8 +23,7 @@ export function useClosingAction(
 ): <Result>(action: ClosingAction<Result>) => void {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-  const showToast = useToast();
-  const allowLeaving = useDiscardGuard(hasUnsavedInput);
+  const closeWithSuccess = useScreenClosing(hasUnsavedInput);
   const { start } = useAction((runAction: () => Promise<void>) => runAction());
 
   return ({ confirmation, perform, successMessage, closeScreen }) =>
@@ -34,9 +32,6 @@ export function useClosingAction(
       if (!navigation.isFocused()) return;
       if (confirmation && !(await requestConfirmation(confirmation))) return;
       const result = await perform();
-      showToast(successMessage);
-      allowLeaving();
-      if (closeScreen) closeScreen(result);
-      else if (navigation.isFocused()) navigation.goBack();
+      closeWithSuccess(successMessage, closeScreen && (() => closeScreen(result)));
     });
 }

@@ -1,10 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { FormikValues } from 'formik';
 
-import { useToast } from '../components/feedback/Toast';
-
-import { useDiscardGuard } from './useDiscardGuard';
 import { useRequestForm, type RequestForm, type RequestFormOptions } from './useRequestForm';
+import { useScreenClosing } from './useScreenClosing';
 
 interface ScreenFormOptions<Values> extends RequestFormOptions<Values> {
   successMessage: string;
@@ -19,19 +16,12 @@ export function useScreenForm<Values extends FormikValues>({
   onSubmit,
   ...formOptions
 }: ScreenFormOptions<Values>): RequestForm<Values> {
-  const navigation = useNavigation();
-  const showToast = useToast();
   const form = useRequestForm({ ...formOptions, onSubmit: handleSubmit });
-  const allowLeaving = useDiscardGuard(form.formik.dirty);
+  const closeWithSuccess = useScreenClosing(form.formik.dirty);
 
   async function handleSubmit(values: Values): Promise<void> {
     await onSubmit(values);
-    showToast(successMessage);
-    allowLeaving();
-    // The user may have left while the request was under way.
-    if (!navigation.isFocused()) return;
-    if (closeScreen) closeScreen();
-    else navigation.goBack();
+    closeWithSuccess(successMessage, closeScreen);
   }
 
   return form;
