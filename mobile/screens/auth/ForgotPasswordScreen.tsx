@@ -21,7 +21,7 @@ export function ForgotPasswordScreen({
     initialValues: { email: route.params.email },
     onSubmit: async ({ email }) => {
       await postPasswordReset(publicHttp, { email });
-      navigation.navigate('ResetPassword', { email: email.trim() });
+      if (navigation.isFocused()) navigation.navigate('ResetPassword', { email: email.trim() });
     },
   });
 

@@ -19,9 +19,14 @@ import { formatDecimalText, parseDecimalText } from '../../utils/decimalText';
 import { validateValue } from '../../utils/validateForm';
 
 const DIMENSION_FIELDS = [
-  { name: 'length', label: 'Length' },
-  { name: 'breadth', label: 'Breadth' },
-  { name: 'depth', label: 'Depth', hint: 'From keel to deck. No draft can be more than this.' },
+  { name: 'length', label: 'Length', ...NEXT_FIELD_PROPS },
+  { name: 'breadth', label: 'Breadth', ...NEXT_FIELD_PROPS },
+  {
+    name: 'depth',
+    label: 'Depth',
+    hint: 'From keel to deck. No draft can be more than this.',
+    returnKeyType: 'done',
+  },
 ] as const;
 
 type BargeTexts = Record<keyof BargeFields, string>;
@@ -90,13 +95,7 @@ function BargeForm({ barge }: BargeFormProps): ReactElement {
               {...NEXT_FIELD_PROPS}
             />
             {DIMENSION_FIELDS.map((field) => (
-              <FormTextField
-                key={field.name}
-                unit="m"
-                keyboardType="decimal-pad"
-                {...field}
-                {...NEXT_FIELD_PROPS}
-              />
+              <FormTextField key={field.name} unit="m" keyboardType="decimal-pad" {...field} />
             ))}
           </FormikProvider>
           <ActionButton mode="contained" label="Save" onPress={form.handleSubmit} />

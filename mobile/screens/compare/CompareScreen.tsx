@@ -28,7 +28,7 @@ export function CompareScreen(): ReactElement {
             message="Once a barge has a loading and a discharge survey, their difference appears here."
           />
         )}
-        {barges?.[0] && <FleetComparison barges={barges} initialBargeId={barges[0].id} />}
+        {barges?.[0] && <FleetComparison barges={barges} defaultBargeId={barges[0].id} />}
       </ScrollContent>
     </Screen>
   );

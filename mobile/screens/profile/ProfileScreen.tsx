@@ -19,7 +19,7 @@ import { SyncRow } from './components/SyncRow';
 
 export function ProfileScreen(): ReactElement {
   const navigation = useNavigation();
-  const { organization } = useMembership();
+  const { member, organization } = useMembership();
   return (
     <Screen title="Profile" subtitle={organization?.name} headerAction={<SyncButton />}>
       <ScrollContent>
@@ -37,7 +37,8 @@ export function ProfileScreen(): ReactElement {
               description="Switch, or add one with a code"
               onPress={() => navigation.navigate('Memberships')}
             />
-            <EmailSwitchRow />
+            {/* No event notifies an admin. */}
+            {member.role !== 'admin' && <EmailSwitchRow />}
             <SyncRow />
           </RowCard>
         </Section>

@@ -44,7 +44,7 @@ function buildFootnote(surveys: ComparableSurvey[]): string {
     const note = describeAssumedDensity(calculation);
     return note ? [`${SURVEY_TYPE_LABELS[type]}: ${note}`] : [];
   });
-  const formula = `Difference = discharge − loading, in percent of loading. ${UNROUNDED_NOTE}`;
+  const formula = `${UNROUNDED_NOTE} Difference = discharge − loading, in percent of loading.`;
   return [formula, ...densityNotes].join('\n');
 }
 

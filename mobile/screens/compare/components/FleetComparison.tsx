@@ -8,12 +8,13 @@ import { BargeComparison } from './BargeComparison';
 
 interface FleetComparisonProps {
   barges: SurveyedBarge[];
-  /** Read once, so that a sync does not replace the barge on screen. */
-  initialBargeId: string;
+  /** A sync that changes it does not replace the barge on screen, while `barges` has that barge. */
+  defaultBargeId: string;
 }
 
-export function FleetComparison({ barges, initialBargeId }: FleetComparisonProps): ReactElement {
-  const [bargeId, setBargeId] = useState(initialBargeId);
+export function FleetComparison({ barges, defaultBargeId }: FleetComparisonProps): ReactElement {
+  const [chosenId, setChosenId] = useState(defaultBargeId);
+  const bargeId = barges.some(({ id }) => id === chosenId) ? chosenId : defaultBargeId;
   return (
     <>
       <SearchPicker
@@ -22,7 +23,7 @@ export function FleetComparison({ barges, initialBargeId }: FleetComparisonProps
         value={bargeId}
         searchPlaceholder="Barge name"
         emptyMessage="A barge appears here once it has a loaded survey."
-        onChange={setBargeId}
+        onChange={setChosenId}
       />
       <BargeComparison key={bargeId} bargeId={bargeId} />
     </>

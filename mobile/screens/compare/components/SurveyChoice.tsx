@@ -72,7 +72,7 @@ export function SurveyChoice({
           </AppText>
           <Icon name="menu-down" color="muted" />
         </View>
-        <AppText variant="label" className="max-w-full" numberOfLines={1}>
+        <AppText variant="label" className="max-w-full pr-2" numberOfLines={1}>
           {valueText}
         </AppText>
         <View className="mb-1 min-h-6">{survey && <StatusBadge status={survey.status} />}</View>
