@@ -37,6 +37,7 @@ export async function runTour({ page, captureScreen }: TourContext): Promise<voi
     await pressButton(page, 'Back');
   }
   await pressButton(page, /Memberships/);
+  await page.getByText('Current', { exact: true }).waitFor();
   await captureScreen('memberships');
   await pressButton(page, 'Add membership');
   await captureScreen('add-membership');

@@ -80,6 +80,7 @@ export async function runTour(context: TourContext): Promise<void> {
   const { page, captureScreen } = context;
   await signIn(page, TEST_LOGINS.admin);
   await openTab(page, 'Admin');
+  await page.getByText('Barges and tables').waitFor();
   await captureScreen('hub');
   await captureMembers(context);
 
