@@ -28,9 +28,11 @@ const INITIAL_SCHEMA = `
     linked_survey_id TEXT AS (record ->> 'linkedSurveyId') STORED,
     record TEXT NOT NULL
   );
-  CREATE INDEX survey_by_date ON survey (survey_date, updated_at);
+  -- The columns after updated_at let a search or a second filter skip a survey without reading it.
+  CREATE INDEX survey_by_date
+    ON survey (survey_date, updated_at, barge_name, client_name, survey_number);
   CREATE INDEX survey_by_status ON survey (status, survey_date, updated_at);
-  CREATE INDEX survey_by_client ON survey (client_id, survey_date, updated_at);
+  CREATE INDEX survey_by_client ON survey (client_id, survey_date, updated_at, status);
   CREATE INDEX survey_by_barge ON survey (barge_id, survey_date, updated_at);
   CREATE INDEX survey_by_link ON survey (linked_survey_id) WHERE linked_survey_id IS NOT NULL;
 
