@@ -27,6 +27,7 @@ interface Step {
   comment?: string;
 }
 
+export const SAVE: Step = { actor: 'surveyor', kind: 'survey.save' };
 const SUBMIT: Step = { actor: 'surveyor', kind: 'survey.submit' };
 const FORWARD: Step = { actor: 'broker', kind: 'survey.forward' };
 const APPROVE: Step = { actor: 'approver', kind: 'survey.approve' };
@@ -41,7 +42,7 @@ const REJECT: Step = {
   comment: 'Our weighbridge total is well above this figure. We request a joint survey.',
 };
 
-const STEPS_TO_STATUS: Record<SurveyStatus, Step[]> = {
+export const STEPS_TO_STATUS: Record<SurveyStatus, Step[]> = {
   draft: [],
   submitted: [SUBMIT],
   returned: [SUBMIT, RETURN],
@@ -69,7 +70,7 @@ export async function seedSurvey(
     return survey;
   }
 
-  let survey = await pushCommand({ actor: 'surveyor', kind: 'survey.save' }, 0, fields);
+  let survey = await pushCommand(SAVE, 0, fields);
   for (const step of STEPS_TO_STATUS[status]) {
     // Each kind's schema keeps only its own payload fields.
     survey = await pushCommand(step, survey.version, {

@@ -28,7 +28,7 @@ const LATEST_STATUSES: SurveyStatus[] = [
   'submitted',
 ];
 
-const REMARKS = [
+export const REMARKS = [
   'Calm water, all six marks clearly legible. Holds inspected with the skipper.',
   'Slight wash from passing traffic; each draft is the mean of three readings.',
   'Outboard marks read from the terminal’s launch. Bilges dry.',
