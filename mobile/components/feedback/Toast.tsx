@@ -1,6 +1,6 @@
 import { createToastHook } from '@gluestack-ui/toast';
 import { useCallback, useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS } from '../../constants/colors';
@@ -25,11 +25,12 @@ function Toast({ message, color, onTimeout }: ToastProps): ReactElement {
     return () => clearTimeout(timer);
   }, [color, onTimeout]);
 
+  const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   // The library applies the top inset on iOS only.
   const paddingTop = Platform.OS === 'ios' ? 0 : insets.top;
   return (
-    <View style={{ paddingTop, pointerEvents: 'none' }}>
+    <View style={{ maxWidth: width, paddingTop, pointerEvents: 'none' }}>
       <View
         className="mx-4 mt-28 max-w-xl rounded-lg px-4 py-3"
         style={{ backgroundColor: COLORS[color] }}

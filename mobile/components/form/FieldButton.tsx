@@ -37,12 +37,13 @@ export function FieldButton({
         borderless
         accessibilityRole="button"
         accessibilityLabel={label}
+        accessibilityHint={error ?? hint}
         accessibilityValue={{ text: valueText }}
         style={{ borderRadius: CONTROL_RADIUS }}
         onPress={handlePress}
       >
         <View
-          className={`min-h-14 flex-row items-center gap-2 rounded-lg border bg-surface py-1.5 pl-4 pr-3 ${error ? 'border-danger' : 'border-outline'}`}
+          className={`min-h-14 flex-row items-center gap-1 rounded-lg border bg-surface py-1.5 pl-4 pr-2 ${error ? 'border-danger' : 'border-outline'}`}
         >
           <View className="flex-1">
             <AppText variant="caption" color="muted">

@@ -16,7 +16,9 @@ import { BarChart } from './BarChart';
 import { TotalCards } from './TotalCards';
 
 const COLUMNS = ['Surveys', 'Total, t', 'Approved, t'];
-const COLUMN_WEIGHTS = [1.1, 1.1, 1.5];
+const COLUMN_WEIGHTS = [1.1, 1.35, 1.6];
+// On a phone, the label column would break such a word, or need many lines for such a name.
+const LONG_LABEL_PATTERN = /\S{11}|.{25}/;
 
 interface ActivityFiguresProps {
   result: ActivityResult;
@@ -50,6 +52,7 @@ export function ActivityFigures({ result }: ActivityFiguresProps): ReactElement 
         labelHeading={GROUPING_LABELS[result.groupBy]}
         columns={COLUMNS}
         columnWeights={COLUMN_WEIGHTS}
+        hasLongLabels={result.rows.some(({ groupLabel }) => LONG_LABEL_PATTERN.test(groupLabel))}
         rows={[...result.rows.map(toFigureRow), { ...toFigureRow(totalRow), isEmphasized: true }]}
       />
       <ActionButton
@@ -59,7 +62,7 @@ export function ActivityFigures({ result }: ActivityFiguresProps): ReactElement 
         onPress={shareWorkbook.start}
       />
       <AppText variant="detail" color="muted">
-        {TOTALS_NOTE}
+        {TOTALS_NOTE} Tonnes are rounded here, and exact in the Excel file.
       </AppText>
     </>
   );
