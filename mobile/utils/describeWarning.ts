@@ -1,7 +1,8 @@
-import { formatNumber, MAX_LIST_DEGREES, type SurveyWarning } from '@bargemark/domain';
+import { MAX_LIST_DEGREES, type SurveyWarning } from '@bargemark/domain';
 
 import { NO_LIGHT_SURVEY_NOTE, STATION_LABELS } from '../constants/labels';
 
+import { formatListAngle } from './formatAttitude';
 import { formatCentimetres, formatTonnesDifference } from './formatSurvey';
 import { joinList } from './formatText';
 
@@ -14,10 +15,8 @@ export function describeWarning(warning: SurveyWarning): string {
   switch (warning.code) {
     case 'no_light_survey':
       return `${NO_LIGHT_SURVEY_NOTE}, so the figure includes the weight of the empty barge.`;
-    case 'excessive_list': {
-      const side = warning.listDegrees > 0 ? 'starboard' : 'port';
-      return `The barge lists ${formatNumber(Math.abs(warning.listDegrees), 2)}° to ${side}, more than ${MAX_LIST_DEGREES}°.`;
-    }
+    case 'excessive_list':
+      return `The list is ${formatListAngle(warning.listDegrees)}, more than ${MAX_LIST_DEGREES}°.`;
     case 'probable_misreading':
       return `${STATION_LABELS[warning.station]} drafts may be misread: their port to starboard difference does not match the other two stations.`;
     case 'excessive_deflection': {

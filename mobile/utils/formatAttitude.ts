@@ -13,7 +13,7 @@ export function formatTrim(trimM: number): string {
 export function formatListAngle(listDegrees: number | null): string {
   if (listDegrees === null) return BLANK_VALUE;
   if (listDegrees === 0) return ZERO_TEXT;
-  return `${formatNumber(Math.abs(listDegrees), 1)}° ${listDegrees > 0 ? 'starboard' : 'port'}`;
+  return `${formatNumber(Math.abs(listDegrees), 2)}° ${listDegrees > 0 ? 'starboard' : 'port'}`;
 }
 
 export function formatDeflection(deflectionM: number): string {

@@ -8,6 +8,7 @@ import {
   formatSignedNumber,
   formatTonnes,
   toDecimal,
+  type Calculation,
   type Dimensions,
   type Survey,
   type TankSounding,
@@ -53,6 +54,13 @@ export function formatIntermediateTonnes(tonnes: number): string {
   return `${formatNumber(tonnes, 3)} t`;
 }
 
+/** Formats the figure that people sign: the cargo, or a light survey's displacement. */
+export function formatMainFigure({ cargoTonnes, current }: Calculation): string {
+  return cargoTonnes === null
+    ? formatIntermediateTonnes(current.displacementTonnes)
+    : formatTonnes(cargoTonnes);
+}
+
 export function formatDimensions({ lengthM, breadthM, depthM }: Dimensions): string {
   const parts = [lengthM, breadthM, depthM].map((value) =>
     value === null ? BLANK_VALUE : formatExactNumber(value, 2),
@@ -91,15 +99,15 @@ export function formatDeclaredTonnes(
   );
 }
 
+export function getTankName({ tankName }: TankSounding): string {
+  return tankName.trim() || 'Unnamed tank';
+}
+
 /** Formats what was measured in `tank`, as in `Fore peak · 0.18 m · 8 m³ × 0.85 t/m³`. */
-export function formatTankReading({
-  tankName,
-  soundingM,
-  volumeM3,
-  liquidDensity,
-}: TankSounding): string {
+export function formatTankReading(tank: TankSounding): string {
+  const { soundingM, volumeM3, liquidDensity } = tank;
   return joinDetails(
-    tankName.trim() || 'Unnamed tank',
+    getTankName(tank),
     soundingM !== null && formatMetres(soundingM),
     volumeM3 !== null &&
       `${formatExactNumber(volumeM3, 0)} m³ × ${liquidDensity ?? DEFAULT_LIQUID_DENSITY} t/m³`,

@@ -1,8 +1,6 @@
 import {
   calculateCargo,
   findSubmissionError,
-  formatTonnes,
-  type Calculation,
   type SurveyReferences,
   type SurveyWarning,
 } from '@bargemark/domain';
@@ -14,7 +12,7 @@ import {
 } from '../../services/editor/surveyForm';
 import { getTankLabel, parseTankValues, type TankValues } from '../../services/editor/tankForm';
 import { describeErrorBody } from '../../utils/describeError';
-import { formatIntermediateTonnes } from '../../utils/formatSurvey';
+import { formatMainFigure } from '../../utils/formatSurvey';
 import { joinList } from '../../utils/formatText';
 
 import { FIELD_LABELS } from './fieldLabels';
@@ -26,12 +24,6 @@ export interface LiveResult {
   warnings: SurveyWarning[];
   /** Why the survey cannot be submitted. */
   blocker: { kind: 'incomplete' | 'invalidField' | 'calculation'; text: string } | null;
-}
-
-function formatFigure({ cargoTonnes, current }: Calculation): string {
-  return cargoTonnes === null
-    ? formatIntermediateTonnes(current.displacementTonnes)
-    : formatTonnes(cargoTonnes);
 }
 
 function listInvalidLabels(errors: ParsedSurvey['errors'], tanks: TankValues[]): string[] {
@@ -56,7 +48,7 @@ export function calculateLiveResult(
 
   return {
     meanDraft: result.meanDraft,
-    figureText: calculation && formatFigure(calculation),
+    figureText: calculation && formatMainFigure(calculation),
     // Until the drafts are read, a warning would only name what has not been entered yet.
     warnings: result.meanDraft === null ? [] : result.warnings,
     blocker:
