@@ -90,6 +90,8 @@ export default function createAppConfig(): ExpoConfig {
     scheme,
     version: VERSION,
     platforms: ['ios', 'android'],
+    // A phone on its side has no room for a form above the keyboard. An iPad still rotates.
+    orientation: 'portrait',
     userInterfaceStyle: 'light',
     icon: './assets/icon.png',
     ios: {

@@ -45,7 +45,16 @@ test('marks a draft above the depth at its field', async () => {
   expect(screen.getByRole('button', { name: 'Sign and Submit' })).toBeDisabled();
 });
 
-test('names a probable misreading and vibrates, without blocking Submit', async () => {
+test('names a probable misreading without blocking Submit', async () => {
+  await openServerSurvey();
+
+  await enterText('Midship port', '1.6');
+
+  await screen.findByText(/^Midship drafts may be misread/);
+  expect(screen.getByRole('button', { name: 'Sign and Submit' })).toBeEnabled();
+});
+
+test('vibrates for a new warning after a pause in typing', async () => {
   const { device } = await openServerSurvey();
 
   await enterText('Midship port', '1.6');
@@ -53,7 +62,6 @@ test('names a probable misreading and vibrates, without blocking Submit', async 
   device.clock.advanceTime(2_000);
 
   expect(device.haptics.playedKinds).toEqual(['warning']);
-  expect(screen.getByRole('button', { name: 'Sign and Submit' })).toBeEnabled();
 });
 
 test('Next on the keyboard toolbar moves to the next field', async () => {
@@ -87,7 +95,7 @@ test('asks before it removes a tank that has a reading', async () => {
   expect(await screen.findByText('1,000.00 t')).toBeOnTheScreen();
 });
 
-test('a new survey gets the barge’s tank names and its suggested light survey', async () => {
+test('a new survey reaches its cargo from what choosing the barge suggests', async () => {
   const firm = await createFirm();
   const tanks = [buildTank({ tankName: 'Fore peak', tonnes: 10 })];
   await createServerSurvey(firm, 'submitted', {

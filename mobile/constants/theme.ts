@@ -6,6 +6,8 @@ import { COLORS } from './colors';
 export const MIN_TOUCH_SIZE = 48;
 export const CARD_RADIUS = 12;
 export const CONTROL_RADIUS = 8;
+/** Limits text that cannot scroll or wrap, so that it leaves room for the content that can. */
+export const MAX_FIXED_FONT_SCALE = 1.4;
 
 export const PAPER_THEME: MD3Theme = {
   ...MD3LightTheme,

@@ -3,6 +3,7 @@ import { Modal, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { COLORS } from '../../constants/colors';
+import { matchesSearch } from '../../utils/matchesSearch';
 import { EmptyState } from '../feedback/EmptyState';
 import { AppHeader } from '../layout/AppHeader';
 import { ListContent } from '../layout/ListContent';
@@ -35,14 +36,8 @@ interface SearchModalProps<Value extends string> extends SearchListProps<Value> 
   onClose: () => void;
 }
 
-/** Ignores case and spacing, so `rb204` matches `RB 204`. */
-function containsAllWords(option: SearchOption<string>, query: string): boolean {
-  const { label, description = '', searchText = label + description } = option;
-  const compactText = searchText.replace(/\s/g, '').toLowerCase();
-  return query
-    .toLowerCase()
-    .split(/\s+/)
-    .every((word) => compactText.includes(word));
+function getSearchText({ label, description = '', searchText }: SearchOption<string>): string {
+  return searchText ?? `${label} ${description}`;
 }
 
 /** A full-screen, searchable list of options that is open while it is mounted. */
@@ -67,6 +62,7 @@ export function SearchModal<Value extends string>({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="slide"
+      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={CONTAINER_STYLE}>
@@ -75,7 +71,7 @@ export function SearchModal<Value extends string>({
           <SearchField placeholder={searchPlaceholder} value={query} onChange={setQuery} />
         </View>
         <ListContent
-          data={options.filter((option) => containsAllWords(option, query))}
+          data={options.filter((option) => matchesSearch(getSearchText(option), query))}
           keyExtractor={(option) => option.value}
           renderItem={({ item }) => (
             <RowCard>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { SegmentedButtons } from 'react-native-paper';
 
 import { COLORS } from '../../constants/colors';
-import { CONTROL_RADIUS } from '../../constants/theme';
+import { CONTROL_RADIUS, MAX_FIXED_FONT_SCALE } from '../../constants/theme';
 
 import type { Option } from './OptionPicker';
 
@@ -28,7 +28,7 @@ export function SegmentedField<Value extends string>({
       buttons={options.map((option) => ({
         ...option,
         labelStyle: LABEL_STYLE,
-        labelMaxFontSizeMultiplier: 1.4,
+        labelMaxFontSizeMultiplier: MAX_FIXED_FONT_SCALE,
       }))}
       theme={SEGMENT_THEME}
       style={GROUP_STYLE}

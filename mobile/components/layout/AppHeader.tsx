@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_FIXED_FONT_SCALE } from '../../constants/theme';
 import { AppText } from '../ui/AppText';
 import { IconAction } from '../ui/IconAction';
 
@@ -30,12 +31,17 @@ export function AppHeader({ title, subtitle, action, onBack }: AppHeaderProps): 
             variant="title"
             accessibilityRole="header"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="detail" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <AppText
+              variant="detail"
+              color="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            >
               {subtitle}
             </AppText>
           ) : null}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MAX_FIXED_FONT_SCALE } from '../../constants/theme';
 import { useSyncStatus } from '../../hooks/useServices';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -21,7 +22,12 @@ export function ConnectionBanner(): ReactElement | null {
       className="flex-row items-center gap-2 bg-text px-4 py-2"
     >
       <Icon name={icon} color="surface" size={18} />
-      <AppText variant="detail" color="surface" className="flex-1" maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="detail"
+        color="surface"
+        className="flex-1"
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+      >
         {message}
       </AppText>
     </View>

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Dimensions, Text, type TextProps } from 'react-native';
 
 import { COLORS, type ColorName } from '../../constants/colors';
 
 const VARIANT_CLASSES = {
-  figure: 'text-[34px] font-bold leading-[42px]',
-  title: 'text-[22px] font-bold leading-7',
-  section: 'text-lg font-medium',
-  strong: 'text-base font-semibold',
-  body: 'text-base',
-  detail: 'text-sm',
-  label: 'text-sm font-semibold',
-  caption: 'text-xs',
+  figure: { font: 'text-[34px] font-bold', lineHeight: 'leading-[42px]' },
+  title: { font: 'text-[22px] font-bold', lineHeight: 'leading-7' },
+  section: { font: 'text-[18px] font-medium', lineHeight: 'leading-7' },
+  strong: { font: 'text-[16px] font-semibold', lineHeight: 'leading-6' },
+  body: { font: 'text-[16px]', lineHeight: 'leading-6' },
+  detail: { font: 'text-[14px]', lineHeight: 'leading-5' },
+  label: { font: 'text-[14px] font-semibold', lineHeight: 'leading-5' },
+  caption: { font: 'text-[12px]', lineHeight: 'leading-4' },
 } as const;
 
 interface AppTextProps extends Omit<TextProps, 'style'> {
@@ -25,10 +25,14 @@ export function AppText({
   className = '',
   ...textProps
 }: AppTextProps): ReactElement {
+  const { font, lineHeight } = VARIANT_CLASSES[variant];
+  const { fontScale } = Dimensions.get('window');
+  // Android limits only the font size by `maxFontSizeMultiplier`, and scales a line height in full.
+  const isScaleLimited = fontScale > (textProps.maxFontSizeMultiplier ?? Infinity);
   return (
     <Text
       {...textProps}
-      className={`${VARIANT_CLASSES[variant]} ${className}`}
+      className={`${font} ${isScaleLimited ? '' : lineHeight} ${className}`}
       style={{ color: COLORS[color], fontVariant: ['tabular-nums'] }}
     />
   );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { COLORS, type Tone } from '../../constants/colors';
 import type { IconName } from '../../constants/statusStyles';
+import { MAX_FIXED_FONT_SCALE } from '../../constants/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -20,7 +21,7 @@ export function Badge({ label, icon, tone }: BadgeProps): ReactElement {
       style={{ backgroundColor: COLORS[`${tone}Tint`] }}
     >
       <Icon name={icon} color={tone} size={16} />
-      <AppText variant="label" color={tone}>
+      <AppText variant="label" color={tone} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
         {label}
       </AppText>
     </View>

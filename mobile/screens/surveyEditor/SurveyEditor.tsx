@@ -58,8 +58,8 @@ export function SurveyEditor({
     <Screen
       title={references?.barge?.name ?? (bargeId ? 'Survey' : 'New survey')}
       subtitle={joinDetails(
-        references?.client?.name,
         storedSurvey && describeLastSave(storedSurvey),
+        references?.client?.name,
       )}
       headerAction={statusBadge}
     >

@@ -1,6 +1,6 @@
 import type { DraftField } from '@bargemark/domain';
 import { memo, useState, type ReactElement } from 'react';
-import { TextInput, View, type TextStyle } from 'react-native';
+import { Platform, TextInput, View, type TextStyle } from 'react-native';
 
 import { FieldMessage } from '../../../components/form/FieldMessage';
 import { AppText } from '../../../components/ui/AppText';
@@ -16,7 +16,6 @@ const MAX_FONT_SCALE = 1.15;
 
 const INPUT_STYLE: TextStyle = {
   minHeight: 56,
-  paddingLeft: 2,
   paddingRight: 25,
   borderRadius: CONTROL_RADIUS,
   borderWidth: 1,
@@ -25,7 +24,8 @@ const INPUT_STYLE: TextStyle = {
   fontSize: 22,
   fontWeight: '500',
   fontVariant: ['tabular-nums'],
-  textAlign: 'right',
+  // On Android a right-aligned input counts as scrollable, and takes a drag from the form.
+  ...(Platform.OS === 'android' ? { paddingLeft: 8 } : { paddingLeft: 2, textAlign: 'right' }),
 };
 
 interface DraftInputProps {

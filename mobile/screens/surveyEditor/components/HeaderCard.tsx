@@ -16,7 +16,7 @@ import { useMemberContext } from '../../../hooks/useServices';
 import { getBargeDefaults, replaceBargeDefaults } from '../../../services/editor/bargeDefaults';
 import { listBarges, type BargeSummary } from '../../../services/organization/bargeQueries';
 import { listClients } from '../../../services/organization/clientQueries';
-import { formatDate } from '../../../utils/formatDate';
+import { formatShortDate } from '../../../utils/formatDate';
 import { formatDimensions } from '../../../utils/formatSurvey';
 import { joinDetails } from '../../../utils/formatText';
 import type { SurveyForm } from '../hooks/useSurveyForm';
@@ -71,7 +71,7 @@ export const HeaderCard = memo(function HeaderCard({
     const summary = joinDetails(
       SURVEY_TYPE_LABELS[type],
       LOAD_CONDITION_LABELS[loadCondition],
-      formatDate(surveyDate),
+      formatShortDate(surveyDate),
     );
     return (
       <ContentCard

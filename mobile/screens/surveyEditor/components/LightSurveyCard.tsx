@@ -1,82 +1,26 @@
-import { canEditSurvey, formatNumber, type Survey } from '@bargemark/domain';
+import { canEditSurvey, type Survey } from '@bargemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { SearchModal } from '../../../components/form/SearchModal';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { AppText } from '../../../components/ui/AppText';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { ContentCard } from '../../../components/ui/ContentCard';
 import { Icon } from '../../../components/ui/Icon';
-import { STATUS_LABELS } from '../../../constants/labels';
 import { useAction } from '../../../hooks/useAction';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useMember, useMemberContext } from '../../../hooks/useServices';
 import { listUsableLightSurveys, startLightSurvey } from '../../../services/editor/relatedSurveys';
-import { formatShortDate } from '../../../utils/formatDate';
-import { getTownName } from '../../../utils/formatSurvey';
-import { joinDetails } from '../../../utils/formatText';
+import { describeLightSurvey } from '../describeLightSurvey';
 import type { SurveyForm } from '../hooks/useSurveyForm';
 
-const NO_LINK_OPTION = {
-  value: 'none',
-  label: 'No light survey',
-  description: 'Light surveys of this barge are listed once they are submitted',
-};
-
-interface LightSurveyPickerProps {
-  bargeId: string;
-  value: string | undefined;
-  onChange: (linkedSurveyId: string | null) => void;
-  onClose: () => void;
-}
+import { LightSurveyPicker } from './LightSurveyPicker';
 
 interface LightSurveyCardProps extends Pick<SurveyForm, 'autosave' | 'changeField'> {
   bargeId: string;
   isDischarge: boolean;
   linkedSurvey: Survey | null;
-}
-
-function describeLightSurvey({ surveyDate, meanDraft }: Survey): string {
-  return joinDetails(
-    formatShortDate(surveyDate),
-    meanDraft === null ? 'drafts not read yet' : `mean draft ${formatNumber(meanDraft, 3)}\u00a0m`,
-  );
-}
-
-function LightSurveyPicker({
-  bargeId,
-  value,
-  onChange,
-  onClose,
-}: LightSurveyPickerProps): ReactElement {
-  const { data: surveys = [] } = useDatabaseQuery(['usableLightSurveys', bargeId], (reader) =>
-    listUsableLightSurveys(reader, bargeId),
-  );
-  const options = surveys.map((survey, index) => ({
-    value: survey.id,
-    label: describeLightSurvey(survey),
-    description: joinDetails(
-      index === 0 && 'Suggested',
-      survey.surveyNumber,
-      getTownName(survey),
-      STATUS_LABELS[survey.status],
-    ),
-  }));
-  return (
-    <SearchModal
-      label="Light survey"
-      options={[NO_LINK_OPTION, ...options]}
-      value={value ?? NO_LINK_OPTION.value}
-      searchPlaceholder="Date, number or place"
-      emptyMessage={NO_LINK_OPTION.description}
-      onChange={(chosenValue) =>
-        onChange(chosenValue === NO_LINK_OPTION.value ? null : chosenValue)
-      }
-      onClose={onClose}
-    />
-  );
 }
 
 export const LightSurveyCard = memo(function LightSurveyCard({
@@ -109,8 +53,8 @@ export const LightSurveyCard = memo(function LightSurveyCard({
   }
 
   const startSurvey = useAction(async () => {
-    if (navigation.isFocused())
-      openSurvey(await startLightSurvey(context, await autosave.saveForm()));
+    if (!navigation.isFocused()) return;
+    openSurvey(await startLightSurvey(context, await autosave.saveForm()));
   });
 
   return (

@@ -1,7 +1,7 @@
 import { LIMITS, type SurveyWarning } from '@bargemark/domain';
 import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { WrappingRow } from '../../../components/layout/WrappingRow';
 import { WarningList } from '../../../components/survey/WarningList';
 import { ContentCard } from '../../../components/ui/ContentCard';
 import { Section } from '../../../components/ui/Section';
@@ -56,12 +56,16 @@ export function ParticularsSections({
         <WarningList warnings={warnings} />
       </Section>
       <Section title="Barge dimensions">
-        <ContentCard contentClassName="flex-row flex-wrap gap-3 p-4">
-          {DIMENSION_FIELDS.map((field) => (
-            <View key={field} className="grow basis-32">
-              <EditorField {...getFieldProps(field)} unit={NUMBER_FORMATS[field].unit} />
-            </View>
-          ))}
+        <ContentCard>
+          <WrappingRow>
+            {DIMENSION_FIELDS.map((field) => (
+              <EditorField
+                key={field}
+                {...getFieldProps(field)}
+                unit={NUMBER_FORMATS[field].unit}
+              />
+            ))}
+          </WrappingRow>
         </ContentCard>
       </Section>
       <Section title="For the report">

@@ -4,11 +4,9 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { BLANK_VALUE } from '../../../constants/labels';
+import { MAX_FIXED_FONT_SCALE } from '../../../constants/theme';
 import { formatCount } from '../../../utils/formatText';
 import type { LiveResult } from '../liveResult';
-
-// The bar does not scroll, so its text must leave room for the form.
-const MAX_FONT_SCALE = 1.3;
 
 interface ResultLineProps {
   result: LiveResult;
@@ -24,12 +22,12 @@ export function ResultLine({
     <View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <View>
-          <AppText variant="detail" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText variant="detail" color="muted" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
             {isLight ? 'Light barge, mean' : 'Mean'} draft{' '}
             {meanDraft === null ? BLANK_VALUE : `${formatNumber(meanDraft, 3)} m`}
           </AppText>
           {!blocker && warnings.length > 0 && (
-            <AppText variant="label" color="warning" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <AppText variant="label" color="warning" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
               {formatCount(warnings.length, 'warning')}
             </AppText>
           )}
@@ -37,7 +35,7 @@ export function ResultLine({
         <AppText
           variant="title"
           accessibilityLabel={`${figureLabel}: ${figureText ?? 'no result'}`}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         >
           {figureText ?? `${BLANK_VALUE} t`}
         </AppText>
@@ -47,7 +45,7 @@ export function ResultLine({
           variant="detail"
           color={blocker.kind === 'incomplete' ? 'text' : 'danger'}
           numberOfLines={4}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         >
           {blocker.text}
         </AppText>

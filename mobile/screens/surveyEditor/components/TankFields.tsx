@@ -2,6 +2,7 @@ import { LIMITS } from '@bargemark/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { WrappingRow } from '../../../components/layout/WrappingRow';
 import { NUMBER_FORMATS } from '../../../services/editor/formFields';
 import {
   getTankLabel,
@@ -26,21 +27,20 @@ export interface TankFieldsProps {
 export function TankFields({ values, index, isAdded, changeField }: TankFieldsProps): ReactElement {
   const { errors } = parseTankValues(values);
   const tankLabel = getTankLabel(values, index);
+  const isByVolume = values.measure === 'volume';
 
   function renderNumberField(field: TankNumberField, label: string, hint?: string): ReactElement {
     return (
-      <View className="grow basis-32">
-        <EditorField
-          path={`tanks.${index}.${field}`}
-          label={label}
-          accessibilityLabel={`${label} of ${tankLabel}`}
-          unit={NUMBER_FORMATS[field].unit}
-          value={values[field]}
-          error={errors[field]}
-          hint={values[field] === '' ? hint : undefined}
-          changeField={changeField}
-        />
-      </View>
+      <EditorField
+        path={`tanks.${index}.${field}`}
+        label={label}
+        accessibilityLabel={`${label} of ${tankLabel}`}
+        unit={NUMBER_FORMATS[field].unit}
+        value={values[field]}
+        error={errors[field]}
+        hint={values[field] === '' ? hint : undefined}
+        changeField={changeField}
+      />
     );
   }
 
@@ -64,17 +64,13 @@ export function TankFields({ values, index, isAdded, changeField }: TankFieldsPr
         hasReadings={hasTankReadings(values)}
         changeField={changeField}
       />
-      <View className="flex-row flex-wrap gap-2">
+      <WrappingRow>
         {renderNumberField('soundingM', 'Sounding')}
-        {values.measure === 'weight' ? (
-          renderNumberField('tonnes', 'Weight')
-        ) : (
-          <>
-            {renderNumberField('volumeM3', 'Volume')}
-            {renderNumberField('liquidDensity', 'Density', 'Blank counts as 1.000 t/m³')}
-          </>
-        )}
-      </View>
+        {isByVolume
+          ? renderNumberField('volumeM3', 'Volume')
+          : renderNumberField('tonnes', 'Weight')}
+      </WrappingRow>
+      {isByVolume && renderNumberField('liquidDensity', 'Density', 'Blank counts as 1.000 t/m³')}
     </View>
   );
 }

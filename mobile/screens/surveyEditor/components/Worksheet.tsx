@@ -1,5 +1,6 @@
 import type { Survey, SurveyReferences, SurveyWarning } from '@bargemark/domain';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
@@ -35,6 +36,9 @@ const WARNING_SECTIONS: Record<SurveyWarning['code'], SectionName> = {
   declared_tonnes_differ: 'particulars',
 };
 
+// In dp at the normal font size. Below it, fixed buttons would leave no room for the form.
+const MIN_FIXED_BUTTONS_HEIGHT = 480;
+
 interface WorksheetProps {
   surveyId: string;
   storedSurvey: Survey | null;
@@ -53,10 +57,21 @@ export function Worksheet({
   const isLight = values.loadCondition === 'light';
   const result = calculateLiveResult(form, values.tanks, references);
   useResultHaptics(result);
+  const { height, fontScale } = useWindowDimensions();
+  const hasFixedButtons = height / fontScale >= MIN_FIXED_BUTTONS_HEIGHT;
 
   function getWarnings(section: SectionName): SurveyWarning[] {
     return result.warnings.filter(({ code }) => WARNING_SECTIONS[code] === section);
   }
+
+  const buttons = (
+    <EditorButtons
+      autosave={autosave}
+      photoCount={storedSurvey?.photos.length ?? 0}
+      hasInvalidField={result.blocker?.kind === 'invalidField'}
+      canSubmit={result.blocker === null}
+    />
+  );
 
   return (
     <>
@@ -89,6 +104,7 @@ export function Worksheet({
         <TanksCard tanks={values.tanks} changeField={changeField} />
         <WarningList warnings={getWarnings('tanks')} />
         <ParticularsSections form={form} warnings={getWarnings('particulars')} />
+        {!hasFixedButtons && buttons}
         {storedSurvey && (
           <DraftActions
             surveyId={surveyId}
@@ -100,12 +116,7 @@ export function Worksheet({
       </ScrollContent>
       <ActionBar>
         <ResultLine result={result} isLight={isLight} />
-        <EditorButtons
-          autosave={autosave}
-          photoCount={storedSurvey?.photos.length ?? 0}
-          hasInvalidField={result.blocker?.kind === 'invalidField'}
-          canSubmit={result.blocker === null}
-        />
+        {hasFixedButtons && buttons}
       </ActionBar>
       <EntryToolbar result={result} />
     </>
