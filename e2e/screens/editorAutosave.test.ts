@@ -2,6 +2,7 @@ import { listConflictCopies } from '@bargemark/mobile/core/database/conflictCopi
 import type { LocationResult } from '@bargemark/mobile/core/device/location';
 import { AUTOSAVE_DELAY_MS } from '@bargemark/mobile/services/editor/surveyAutosave';
 import { screen } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getMemberContext, launchAppAs } from '../support/app';
@@ -28,6 +29,13 @@ function failSurveyWrites() {
       `CREATE TRIGGER disk_full BEFORE INSERT ON survey BEGIN SELECT RAISE(ABORT, 'disk is full'); END`,
     ),
   );
+}
+
+/** On a phone, SQLite answers from another thread, so screens render while a read is under way. */
+function deferDatabaseReads() {
+  const { database } = getMemberContext();
+  const { read } = database;
+  database.read = (operation) => setTimeout().then(() => read(operation));
 }
 
 test('saves after a pause, without reformatting the typed text', async () => {
@@ -119,6 +127,17 @@ test('unsaved input becomes one conflict copy when another phone changes the sur
   expect(await screen.findByDisplayValue('1.70')).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'See what happened' })).toBeOnTheScreen();
   expect(await readConflictCopies()).toMatchObject([{ fields: { fwdP: 1.6 } }]);
+});
+
+test('the signature screen shows a change that was saved just before it opened', async () => {
+  await openServerSurvey();
+  deferDatabaseReads();
+  await enterDrafts('1.6');
+
+  await pressButton('Sign and Submit');
+
+  await screen.findByText('You are signing for');
+  expect(screen.getByText('1,100.00 t')).toBeOnTheScreen();
 });
 
 test('a position that arrives during signing does not invalidate the signature', async () => {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { StepUnavailable } from '../../components/survey/StepUnavailable';
@@ -6,7 +6,7 @@ import { SurveyPlaceholder } from '../../components/survey/SurveyPlaceholder';
 import { ROLE_LABELS } from '../../constants/labels';
 import { useAvailableCommands } from '../../hooks/useAvailableCommands';
 import { useMember } from '../../hooks/useServices';
-import { useSurveyDetails } from '../../hooks/useSurveyDetails';
+import { useSurveySnapshot } from '../../hooks/useSurveySnapshot';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { SurveyDetails } from '../../services/surveys/surveyDetails';
 import { formatSurveyName } from '../../utils/formatSurvey';
@@ -14,13 +14,14 @@ import { formatSurveyName } from '../../utils/formatSurvey';
 import { SigningForm } from './components/SigningForm';
 
 interface SignatureContentProps {
-  initialDetails: SurveyDetails;
+  details: SurveyDetails;
   refusedTonnes?: number;
 }
 
-function SignatureContent({ initialDetails, refusedTonnes }: SignatureContentProps): ReactElement {
-  // A sync must not replace the figure under the signer's finger.
-  const [{ survey, result }] = useState(initialDetails);
+function SignatureContent({
+  details: { survey, result },
+  refusedTonnes,
+}: SignatureContentProps): ReactElement {
   const { signedKind } = useAvailableCommands(survey);
   const { role } = useMember();
   return (
@@ -43,9 +44,7 @@ function SignatureContent({ initialDetails, refusedTonnes }: SignatureContentPro
 }
 
 export function SignatureScreen({ route }: StackScreenProps<'Signature'>): ReactElement {
-  const query = useSurveyDetails(route.params.surveyId);
+  const query = useSurveySnapshot(route.params.surveyId);
   if (!query.data) return <SurveyPlaceholder query={query} />;
-  return (
-    <SignatureContent initialDetails={query.data} refusedTonnes={route.params.refusedTonnes} />
-  );
+  return <SignatureContent details={query.data} refusedTonnes={route.params.refusedTonnes} />;
 }

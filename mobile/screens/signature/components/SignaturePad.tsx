@@ -5,11 +5,13 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { SignatureImage } from '../../../components/survey/SignatureImage';
 import { AppText } from '../../../components/ui/AppText';
+import { MAX_FIXED_FONT_SCALE } from '../../../constants/theme';
 import type { Point } from '../../../utils/signaturePath';
 
 interface SignaturePadProps {
   svgPath: string;
   signerName: string;
+  maxWidth: number;
   onPoint: (point: Point) => void;
   onStrokeEnd: () => void;
 }
@@ -26,6 +28,7 @@ function toViewBoxPoint({ x, y }: Point, padWidth: number): Point {
 export function SignaturePad({
   svgPath,
   signerName,
+  maxWidth,
   onPoint,
   onStrokeEnd,
 }: SignaturePadProps): ReactElement {
@@ -45,12 +48,15 @@ export function SignaturePad({
   );
 
   return (
-    <View className="rounded-xl border border-outline bg-surface">
+    <View
+      className="w-full self-center rounded-xl border border-outline bg-surface"
+      style={{ maxWidth }}
+    >
       <GestureDetector gesture={gesture}>
         <View
           accessible
           accessibilityLabel="Signature pad"
-          accessibilityHint="Draw your signature with a finger"
+          accessibilityHint="Double-tap and hold, then draw your signature"
           collapsable={false}
           className="aspect-[2/1] w-full"
           onLayout={(event) => setPadWidth(event.nativeEvent.layout.width)}
@@ -64,7 +70,7 @@ export function SignaturePad({
         </View>
       </GestureDetector>
       <View className="mx-4 border-t border-outline py-2">
-        <AppText color="muted" numberOfLines={1}>
+        <AppText color="muted" numberOfLines={1} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {signerName}
         </AppText>
       </View>

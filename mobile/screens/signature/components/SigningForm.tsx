@@ -1,57 +1,51 @@
-import {
-  DomainError,
-  formatExactNumber,
-  LIMITS,
-  svgPathSchema,
-  type Calculation,
-  type Survey,
-} from '@bargemark/domain';
+import { DomainError, LIMITS, svgPathSchema } from '@bargemark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Notice } from '../../../components/feedback/Notice';
 import { useToast } from '../../../components/feedback/Toast';
-import { FieldMessage } from '../../../components/form/FieldMessage';
 import { ActionBar } from '../../../components/layout/ActionBar';
-import { ScrollContent } from '../../../components/layout/ScrollContent';
-import { CargoFigure } from '../../../components/survey/CargoFigure';
-import { WarningList } from '../../../components/survey/WarningList';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { AppText } from '../../../components/ui/AppText';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
-import { ContentCard } from '../../../components/ui/ContentCard';
+import { MAX_FIXED_FONT_SCALE } from '../../../constants/theme';
 import { useAction } from '../../../hooks/useAction';
 import type { SignedKind } from '../../../hooks/useAvailableCommands';
 import { useMember, useMemberContext } from '../../../hooks/useServices';
 import { buildSignedAction } from '../../../services/surveys/signedAction';
 import { changeSurveyStatus } from '../../../services/surveys/surveyCommands';
-import { formatDate } from '../../../utils/formatDate';
-import { joinDetails } from '../../../utils/formatText';
+import { formatMainFigure } from '../../../utils/formatSurvey';
 import { useSignatureDrawing } from '../hooks/useSignatureDrawing';
 
 import { SignaturePad } from './SignaturePad';
+import { SigningSummary, type SigningSummaryProps } from './SigningSummary';
 
-const OUTCOME_TEXTS: Record<SignedKind, { before: string; after: string }> = {
+interface OutcomeTexts {
+  /** Repeats the figure beside the pad, where it cannot be scrolled out of view. */
+  describeOutcome: (figureText: string) => string;
+  successMessage: string;
+}
+
+const OUTCOME_TEXTS: Record<SignedKind, OutcomeTexts> = {
   'survey.submit': {
-    before: 'Accept submits the survey to the broker.',
-    after: 'Survey submitted',
+    describeOutcome: (figureText) => `Accept submits ${figureText} to the broker.`,
+    successMessage: 'Survey submitted',
   },
   'survey.forward': {
-    before: 'Accept forwards the survey to the client.',
-    after: 'Survey forwarded',
+    describeOutcome: (figureText) => `Accept forwards ${figureText} to the client.`,
+    successMessage: 'Survey forwarded',
   },
   'survey.approve': {
-    before: 'Accept approves the survey. That is final.',
-    after: 'Survey approved',
+    describeOutcome: (figureText) => `Accept approves ${figureText}. That is final.`,
+    successMessage: 'Survey approved',
   },
 };
 
-interface SigningFormProps {
+// The pad is half as high as wide, so in a low window this leaves room for the figure above it.
+const MAX_PAD_WIDTH_PER_WINDOW_HEIGHT = 0.6;
+
+interface SigningFormProps extends SigningSummaryProps {
   kind: SignedKind;
-  survey: Survey;
-  calculation: Calculation;
-  refusedTonnes?: number;
 }
 
 export function SigningForm({
@@ -65,6 +59,8 @@ export function SigningForm({
   const member = useMember();
   const showToast = useToast();
   const { svgPath, addPoint, endStroke, clearDrawing } = useSignatureDrawing();
+  const maxPadWidth = useWindowDimensions().height * MAX_PAD_WIDTH_PER_WINDOW_HEIGHT;
+  const isTooLong = svgPath.length > LIMITS.svgPathLength;
 
   const acceptSignature = useAction(async () => {
     try {
@@ -75,46 +71,35 @@ export function SigningForm({
       throw error;
     }
     context.device.haptics.playFeedback('success');
-    showToast(OUTCOME_TEXTS[kind].after);
+    showToast(OUTCOME_TEXTS[kind].successMessage);
     navigation.goBack();
   });
 
   return (
     <>
       <View className="shrink">
-        <ScrollContent>
-          <ContentCard contentClassName="px-4 py-3">
-            <AppText color="muted">You are signing for</AppText>
-            <CargoFigure calculation={calculation} />
-            <AppText color="muted">
-              {joinDetails(survey.cargoName, survey.clientName, formatDate(survey.surveyDate))}
-            </AppText>
-          </ContentCard>
-          {refusedTonnes !== undefined && (
-            <Notice
-              tone="primary"
-              message={`You signed ${formatExactNumber(refusedTonnes, 2)} t before the barge’s table or the light survey changed.`}
-            />
-          )}
-          <WarningList warnings={calculation.warnings} />
-        </ScrollContent>
+        <SigningSummary survey={survey} calculation={calculation} refusedTonnes={refusedTonnes} />
       </View>
       {/* The pad stays outside the scroll view, which would take its gesture. */}
       <View className="w-full max-w-2xl grow self-center px-4 pb-2">
         <SignaturePad
           svgPath={svgPath}
           signerName={member.name}
+          maxWidth={maxPadWidth}
           onPoint={addPoint}
           onStrokeEnd={endStroke}
         />
-        <FieldMessage
-          hint={OUTCOME_TEXTS[kind].before}
-          error={
-            svgPath.length > LIMITS.svgPathLength
-              ? 'This drawing is too long. Clear it and sign again.'
-              : undefined
-          }
-        />
+        <AppText
+          variant="detail"
+          color={isTooLong ? 'danger' : 'muted'}
+          className="pt-1 text-center"
+          accessibilityLiveRegion="polite"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        >
+          {isTooLong
+            ? 'This drawing is too long. Clear it and sign again.'
+            : OUTCOME_TEXTS[kind].describeOutcome(formatMainFigure(calculation))}
+        </AppText>
       </View>
       <ActionBar>
         <ButtonRow>
