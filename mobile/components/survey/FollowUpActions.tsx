@@ -3,10 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useAction } from '../../hooks/useAction';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useDependentSurveys } from '../../hooks/useDependentSurveys';
 import { useMember, useMemberContext } from '../../hooks/useServices';
 import { buildLoadedSurveyFields, copyToNewDraft } from '../../services/editor/relatedSurveys';
-import { listDependentSurveys } from '../../services/surveys/surveyQueries';
 import { useToast } from '../feedback/Toast';
 import { LinkRow } from '../ui/LinkRow';
 import { RowCard } from '../ui/RowCard';
@@ -31,10 +30,9 @@ export function FollowUpActions({
   const context = useMemberContext();
   const member = useMember();
   const showToast = useToast();
-  const { data: dependentSurveys } = useDatabaseQuery(['dependentSurveys', surveyId], (reader) =>
-    listDependentSurveys(reader, surveyId),
+  const waitingSurvey = useDependentSurveys(surveyId).find((survey) =>
+    canEditSurvey(member, survey),
   );
-  const waitingSurvey = dependentSurveys?.find((survey) => canEditSurvey(member, survey));
 
   function openSurvey(id: string, initialFields?: SurveyFields): void {
     // A double tap would otherwise open two editors, each with its own id.

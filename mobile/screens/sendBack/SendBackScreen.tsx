@@ -1,25 +1,25 @@
 import type { Survey } from '@bargemark/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { StepUnavailable } from '../../components/survey/StepUnavailable';
 import { SurveyPlaceholder } from '../../components/survey/SurveyPlaceholder';
 import { COMMAND_LABELS } from '../../constants/labels';
 import { useAvailableCommands } from '../../hooks/useAvailableCommands';
-import { useSurveyDetails } from '../../hooks/useSurveyDetails';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useSurveySnapshot } from '../../hooks/useSurveySnapshot';
 import type { StackScreenProps } from '../../navigation/routes';
+import { findUnsentComment } from '../../services/surveys/sendBackSurvey';
 import { formatSurveyName } from '../../utils/formatSurvey';
 
 import { SendBackForm } from './components/SendBackForm';
 
 interface SendBackContentProps {
-  initialSurvey: Survey;
+  survey: Survey;
   initialComment: string;
 }
 
-function SendBackContent({ initialSurvey, initialComment }: SendBackContentProps): ReactElement {
-  // The comment is about the version that the reviewer read, whatever a sync brings meanwhile.
-  const [survey] = useState(initialSurvey);
+function SendBackContent({ survey, initialComment }: SendBackContentProps): ReactElement {
   const { sendBackKind } = useAvailableCommands(survey);
   return (
     <Screen
@@ -36,12 +36,17 @@ function SendBackContent({ initialSurvey, initialComment }: SendBackContentProps
 }
 
 export function SendBackScreen({ route }: StackScreenProps<'SendBack'>): ReactElement {
-  const query = useSurveyDetails(route.params.surveyId);
-  if (!query.data) return <SurveyPlaceholder query={query} />;
+  const { surveyId, comment } = route.params;
+  const surveyQuery = useSurveySnapshot(surveyId);
+  const commentQuery = useDatabaseQuery(['unsentComment', surveyId], (reader) =>
+    findUnsentComment(reader, surveyId),
+  );
+  if (!surveyQuery.data) return <SurveyPlaceholder query={surveyQuery} />;
+  if (commentQuery.isPending) return <SurveyPlaceholder query={commentQuery} />;
   return (
     <SendBackContent
-      initialSurvey={query.data.survey}
-      initialComment={route.params.comment ?? ''}
+      survey={surveyQuery.data.survey}
+      initialComment={comment ?? commentQuery.data ?? ''}
     />
   );
 }

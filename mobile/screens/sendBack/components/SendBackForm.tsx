@@ -14,11 +14,11 @@ import { ContentCard } from '../../../components/ui/ContentCard';
 import { COMMAND_LABELS } from '../../../constants/labels';
 import { useAction } from '../../../hooks/useAction';
 import type { SendBackKind } from '../../../hooks/useAvailableCommands';
-import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { useDependentSurveys } from '../../../hooks/useDependentSurveys';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useMemberContext } from '../../../hooks/useServices';
-import { changeSurveyStatus } from '../../../services/surveys/surveyCommands';
-import { listDependentSurveys } from '../../../services/surveys/surveyQueries';
+import { sendBackSurvey } from '../../../services/surveys/sendBackSurvey';
+import { ERROR_TEXTS } from '../../../utils/describeError';
 import { formatSurveyName } from '../../../utils/formatSurvey';
 import { validateForm } from '../../../utils/validateForm';
 
@@ -27,13 +27,13 @@ const formSchema = createObjectSchema({ comment: commentSchema });
 const OUTCOMES = {
   'survey.return': {
     tone: 'warning',
-    before: 'The surveyor gets your comment, and can correct the survey and sign again.',
-    after: 'Survey returned',
+    description: 'The surveyor gets your comment, and can correct the survey and sign again.',
+    successMessage: 'Survey returned',
   },
   'survey.reject': {
     tone: 'danger',
-    before: 'Rejecting ends this survey. The surveyor gets your comment.',
-    after: 'Survey rejected',
+    description: 'Rejecting ends this survey. The surveyor gets your comment.',
+    successMessage: 'Survey rejected',
   },
 } as const;
 
@@ -43,10 +43,19 @@ const REJECT_CONFIRMATION = {
   confirmLabel: 'Reject survey',
 };
 
+const CONFLICT_MESSAGE = `${ERROR_TEXTS.version_conflict} Your comment is kept.`;
+
 interface SendBackFormProps {
   kind: SendBackKind;
   survey: Survey;
   initialComment: string;
+}
+
+function describeDependency(loadedSurvey: Survey): string {
+  const subject = `Survey ${loadedSurvey.surveyNumber ?? formatSurveyName(loadedSurvey)}`;
+  return loadedSurvey.status === 'approved'
+    ? `${subject} depends on this light survey and is already approved.`
+    : `${subject} depends on this light survey, and cannot be approved once it is sent back.`;
 }
 
 export function SendBackForm({ kind, survey, initialComment }: SendBackFormProps): ReactElement {
@@ -54,10 +63,7 @@ export function SendBackForm({ kind, survey, initialComment }: SendBackFormProps
   const context = useMemberContext();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
-  const { data: dependentSurveys = [] } = useDatabaseQuery(
-    ['dependentSurveys', survey.id],
-    (reader) => listDependentSurveys(reader, survey.id),
-  );
+  const dependentSurveys = useDependentSurveys(survey.id);
   const outcome = OUTCOMES[kind];
 
   const form = useFormik({
@@ -68,23 +74,20 @@ export function SendBackForm({ kind, survey, initialComment }: SendBackFormProps
   const allowLeaving = useDiscardGuard(form.values.comment.trim() !== '');
   const sendBack = useAction(async (payload: { comment: string }) => {
     if (kind === 'survey.reject' && !(await requestConfirmation(REJECT_CONFIRMATION))) return;
-    await changeSurveyStatus(context, survey, { kind, payload });
-    showToast(outcome.after);
+    const result = await sendBackSurvey(context, survey, { kind, payload });
+    if (result === 'conflict') showToast(CONFLICT_MESSAGE, 'danger');
+    else showToast(outcome.successMessage);
     allowLeaving();
     navigation.goBack();
   });
 
   return (
     <ScrollContent>
-      {dependentSurveys.map((dependent) => (
-        <Notice
-          key={dependent.id}
-          tone="warning"
-          message={`Survey ${dependent.surveyNumber ?? formatSurveyName(dependent)} depends on this light survey${dependent.status === 'approved' ? ' and is already approved' : ', and cannot be approved once it is sent back'}.`}
-        />
+      {dependentSurveys.map((loadedSurvey) => (
+        <Notice key={loadedSurvey.id} tone="warning" message={describeDependency(loadedSurvey)} />
       ))}
       <ContentCard>
-        <AppText>{outcome.before}</AppText>
+        <AppText>{outcome.description}</AppText>
         <FormikProvider value={form}>
           <FormTextField name="comment" label="Comment" multiline autoFocus />
         </FormikProvider>

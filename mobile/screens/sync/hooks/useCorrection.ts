@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 
 import { useToast } from '../../../components/feedback/Toast';
 import { findOutboxItem } from '../../../core/database/outbox';
-import { DATABASE_QUERY_KEY } from '../../../hooks/useDatabaseQuery';
 import { useMember, useMemberContext } from '../../../hooks/useServices';
 import { correctRefusedSurvey } from '../../../services/sync/refusals';
 import type { RefusedEntry } from '../../../services/sync/syncOverview';
@@ -11,7 +9,6 @@ import type { RefusedEntry } from '../../../services/sync/syncOverview';
 /** Returns what Correct does for `entry`, or null if no change by this member can succeed. */
 export function useCorrection(entry: RefusedEntry): (() => Promise<void> | void) | null {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   const context = useMemberContext();
   const { role } = useMember();
   const showToast = useToast();
@@ -25,8 +22,6 @@ export function useCorrection(entry: RefusedEntry): (() => Promise<void> | void)
       return;
     }
 
-    // The signature and send-back screens keep the survey that they open with.
-    await queryClient.refetchQueries({ queryKey: [DATABASE_QUERY_KEY] });
     navigation.navigate('Survey', { surveyId }, { pop: true });
     const refusedTonnes = lastError?.details?.changedFigure?.signedTonnes ?? null;
     if (refusedTonnes !== null) navigation.navigate('Signature', { surveyId, refusedTonnes });
