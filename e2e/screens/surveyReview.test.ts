@@ -1,3 +1,4 @@
+import type { Survey } from '@bargemark/domain';
 import { buildDrafts, SVG_PATH } from '@bargemark/domain/__tests__/builders';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -26,6 +27,15 @@ async function openSubmittedSurvey() {
   const survey = await createServerSurvey(firm, 'submitted');
   await openAsBroker(/RB 204/);
   return survey;
+}
+
+async function pullResubmission(survey: Survey) {
+  const returned = await postCommand(firm.broker, survey, 'survey.return', { comment: 'Again.' });
+  await postCommand(firm.surveyor, returned, 'survey.submit', {
+    svgPath: SVG_PATH,
+    signedCargoTonnes: 1000,
+  });
+  await getMemberContext().sync.syncAllItems();
 }
 
 /** Creates a submitted light survey, and a submitted loaded one of 400.00 t that deducts it. */
@@ -63,12 +73,7 @@ test('a signature is refused if a pull changed the survey while the pad was open
   const survey = await openSubmittedSurvey();
   await pressButton('Forward');
   await drawSignature();
-  const returned = await postCommand(firm.broker, survey, 'survey.return', { comment: 'Again.' });
-  await postCommand(firm.surveyor, returned, 'survey.submit', {
-    svgPath: SVG_PATH,
-    signedCargoTonnes: 1000,
-  });
-  await getMemberContext().sync.syncAllItems();
+  await pullResubmission(survey);
 
   await pressButton('Accept');
 
@@ -94,6 +99,30 @@ test('leaving with a typed comment asks first', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a comment on a survey that a pull changed is offered again', async () => {
+  const survey = await openSubmittedSurvey();
+  await pressButton('Return to Surveyor');
+  await enterText('Comment', 'Check the aft marks.');
+  await pullResubmission(survey);
+  await pressButton('Return to Surveyor');
+  await screen.findByText('See what happened');
+
+  await pressButton('Return to Surveyor');
+
+  expect(await screen.findByLabelText('Comment')).toHaveDisplayValue('Check the aft marks.');
+});
+
+test('a dialog hides the screen behind it from screen readers', async () => {
+  await openSubmittedSurvey();
+  await pressButton('Return to Surveyor');
+  await enterText('Comment', 'Check the aft marks.');
+
+  await pressButton('Back');
+
+  await screen.findByText('Discard your changes?');
+  expect(screen.queryByLabelText('Comment')).not.toBeOnTheScreen();
 });
 
 test('sending back a light survey first names the survey that depends on it', async () => {

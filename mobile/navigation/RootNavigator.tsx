@@ -1,19 +1,16 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { ConfirmationProvider } from '../components/feedback/Confirmation';
+import { DialogHost } from '../components/feedback/DialogHost';
 import { NAVIGATION_THEME } from '../constants/theme';
 import { useDevice } from '../hooks/useServices';
 
 import { accountScreens } from './accountScreens';
 import { adminScreens } from './adminScreens';
 import { authScreens } from './authScreens';
-import { compareScreens } from './compareScreens';
-import { exportScreens } from './exportScreens';
 import type { StackLinking } from './linking';
 import { MainTabs } from './MainTabs';
-import { photoScreens } from './photoScreens';
 import { Stack } from './stack';
 import { surveyScreens } from './surveyScreens';
 
@@ -39,16 +36,13 @@ export function RootNavigator({ isSignedIn, linking }: RootNavigatorProps): Reac
       onStateChange={handleStateChange}
     >
       {/* Dialogs render here, where the member's services and the navigation are in scope. */}
-      <Portal.Host>
+      <DialogHost>
         <ConfirmationProvider>
           <Stack.Navigator screenOptions={{ header: () => null }}>
             {isSignedIn ? (
               <>
                 <Stack.Screen name="Tabs" component={MainTabs} options={{ headerShown: false }} />
                 {surveyScreens}
-                {photoScreens}
-                {exportScreens}
-                {compareScreens}
                 {adminScreens}
                 {accountScreens}
               </>
@@ -57,7 +51,7 @@ export function RootNavigator({ isSignedIn, linking }: RootNavigatorProps): Reac
             )}
           </Stack.Navigator>
         </ConfirmationProvider>
-      </Portal.Host>
+      </DialogHost>
     </NavigationContainer>
   );
 }

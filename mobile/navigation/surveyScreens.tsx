@@ -1,4 +1,8 @@
 import { CalculationScreen } from '../screens/calculation/CalculationScreen';
+import { CompareSurveyScreen } from '../screens/compare/CompareSurveyScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
+import { PhotosScreen } from '../screens/photos/PhotosScreen';
+import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
 import { SendBackScreen } from '../screens/sendBack/SendBackScreen';
 import { SignatureScreen } from '../screens/signature/SignatureScreen';
 import { SurveyScreen } from '../screens/survey/SurveyScreen';
@@ -18,6 +22,15 @@ export const surveyScreens = (
       options={{ gestureEnabled: false }}
     />
     <Stack.Screen name="SendBack" component={SendBackScreen} />
+    <Stack.Screen name="Photos" component={PhotosScreen} />
+    {/* The back swipe would take the swipe to the previous photo. */}
+    <Stack.Screen
+      name="PhotoViewer"
+      component={PhotoViewerScreen}
+      options={{ headerShown: false, gestureEnabled: false, animation: 'fade' }}
+    />
+    <Stack.Screen name="Export" component={ExportScreen} />
+    <Stack.Screen name="CompareSurvey" component={CompareSurveyScreen} />
     <Stack.Screen name="Sync" component={SyncScreen} />
     <Stack.Screen name="Conflict" component={ConflictScreen} />
   </Stack.Group>

@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
-import { CARD_RADIUS } from '../../constants/theme';
+import { CARD_RADIUS, MAX_FIXED_FONT_SCALE } from '../../constants/theme';
+
+import { useDialogRegistration } from './DialogHost';
 
 const DIALOG_STYLE = {
   alignSelf: 'center',
@@ -22,10 +24,11 @@ interface AppDialogProps {
 
 /** A dialog that is open while it is mounted. Text input belongs on a screen, not in here. */
 export function AppDialog({ title, children, actions, onDismiss }: AppDialogProps): ReactElement {
+  useDialogRegistration();
   return (
     <Portal>
       <Dialog visible style={DIALOG_STYLE} onDismiss={onDismiss}>
-        <Dialog.Title>{title}</Dialog.Title>
+        <Dialog.Title maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>{title}</Dialog.Title>
         <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
         <View className="flex-row flex-wrap justify-end gap-2 p-4">{actions}</View>
       </Dialog>
