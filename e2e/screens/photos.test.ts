@@ -33,6 +33,19 @@ function failNextFileWrite(device: TestDevice) {
   });
 }
 
+/** Returns a device whose camera took a photo that the running app never receives. */
+async function interruptCamera() {
+  const firm = await createFirm();
+  const survey = await createServerSurvey(firm, 'draft');
+  const device = await launchAppAs(firm.surveyor);
+  const takePhoto = jest.spyOn(device.photoPicker, 'takePhoto');
+  takePhoto.mockReturnValue(new Promise(() => {}));
+  void capturePhotos(getMemberContext(), survey.id, 'camera');
+  await waitFor(() => expect(takePhoto).toHaveBeenCalled());
+  device.photoPicker.setPendingPhotos([buildJpeg()]);
+  return device;
+}
+
 describe('the surveyor', () => {
   test('keeps a new photo through the editor’s next save', async () => {
     const { firm } = await openPhotosScreen();
@@ -93,16 +106,19 @@ describe('the surveyor', () => {
   });
 
   test('returns to the photo after the app was killed behind the camera', async () => {
-    const firm = await createFirm();
-    const survey = await createServerSurvey(firm, 'draft');
-    const device = await launchAppAs(firm.surveyor);
-    const takePhoto = jest.spyOn(device.photoPicker, 'takePhoto');
-    takePhoto.mockReturnValue(new Promise(() => {}));
-    void capturePhotos(getMemberContext(), survey.id, 'camera');
-    await waitFor(() => expect(takePhoto).toHaveBeenCalled());
-    device.photoPicker.setPendingPhotos([buildJpeg()]);
+    const device = await interruptCamera();
 
     await launchApp(device);
+
+    expect(await screen.findByText('1 of 10 photos')).toBeOnTheScreen();
+  });
+
+  test('saves a recovered photo again after the storage was full', async () => {
+    const device = await interruptCamera();
+    failNextFileWrite(device);
+    await launchApp(device);
+
+    await pressButton('Try again');
 
     expect(await screen.findByText('1 of 10 photos')).toBeOnTheScreen();
   });

@@ -14,13 +14,30 @@ interface PickerTarget {
 
 export type PhotoSource = 'camera' | 'gallery';
 
-export type CaptureResult =
+export type StorePhotosResult =
   | AddPhotosResult
+  /** `images` exist nowhere else, so the caller keeps them for another attempt. */
+  | { status: 'unsaved'; images: Uint8Array[] };
+
+export type CaptureResult =
+  | StorePhotosResult
   | { status: 'cancelled' | 'denied' }
   /** The gallery returned more images than the survey can hold, and the first ones were added. */
-  | { status: 'truncated' }
-  /** Storing failed. `images` exist nowhere else, so the caller keeps them for `addPhotos`. */
-  | { status: 'unsaved'; images: Uint8Array[] };
+  | { status: 'truncated' };
+
+/** Adds `images` to `surveyId`, and hands them back if that fails. */
+export async function storePhotos(
+  context: MemberContext,
+  surveyId: string,
+  images: Uint8Array[],
+): Promise<StorePhotosResult> {
+  try {
+    return await addPhotos(context, surveyId, images);
+  } catch (error) {
+    context.device.crashReporter.reportError(error);
+    return { status: 'unsaved', images };
+  }
+}
 
 async function pickAndAddPhotos(
   context: MemberContext,
@@ -30,7 +47,7 @@ async function pickAndAddPhotos(
   const { photos } = await context.database.read((reader) => requireSurvey(reader, surveyId));
   assertPhotoCount(photos.length + 1);
 
-  const { photoPicker, crashReporter } = context.device;
+  const { photoPicker } = context.device;
   const remainingCount = LIMITS.photoCount - photos.length;
   const pickerResult = await (source === 'camera'
     ? photoPicker.takePhoto()
@@ -40,13 +57,8 @@ async function pickAndAddPhotos(
   // Android's fallback to the document picker does not enforce a selection limit.
   const images = pickerResult.images.slice(0, remainingCount);
   const isTruncated = images.length < pickerResult.images.length;
-  try {
-    const result = await addPhotos(context, surveyId, images);
-    return result.status === 'added' && isTruncated ? { status: 'truncated' } : result;
-  } catch (error) {
-    crashReporter.reportError(error);
-    return { status: 'unsaved', images };
-  }
+  const result = await storePhotos(context, surveyId, images);
+  return result.status === 'added' && isTruncated ? { status: 'truncated' } : result;
 }
 
 /** Opens `source` and adds its images to the survey. Rejects with `photo_limit_exceeded` if full. */
@@ -74,7 +86,7 @@ export async function capturePhotos(
 /** Adds the images of a picker that outlived the app. Resolves to null if the member has none. */
 export async function recoverCapturedPhotos(
   context: MemberContext,
-): Promise<(AddPhotosResult & { surveyId: string }) | null> {
+): Promise<(StorePhotosResult & { surveyId: string }) | null> {
   const { flagStorage, photoPicker } = context.device;
   const targetJson = await flagStorage.getItem(PICKER_TARGET_KEY);
   if (targetJson === null) return null;
@@ -82,7 +94,7 @@ export async function recoverCapturedPhotos(
   if (memberId !== context.memberId) return null;
 
   const images = await photoPicker.recoverPendingPhotos();
-  const result = images.length > 0 ? await addPhotos(context, surveyId, images) : null;
+  const result = images.length > 0 ? await storePhotos(context, surveyId, images) : null;
   await flagStorage.removeItem(PICKER_TARGET_KEY);
   return result && { ...result, surveyId };
 }
