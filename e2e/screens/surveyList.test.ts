@@ -30,10 +30,11 @@ test('the status picker filters the list', async () => {
   expect(screen.getByText(DRAFT_TONNES)).toBeOnTheScreen();
 });
 
-test('a search without matches offers to clear the filters', async () => {
+test('Clear filters brings the surveys back without calling the list empty', async () => {
   await enterText('Barge, client or number', 'no such barge');
 
   await pressButton('Clear filters');
 
+  expect(screen.queryByText('No surveys yet')).not.toBeOnTheScreen();
   expect(await screen.findByText(DRAFT_TONNES)).toBeOnTheScreen();
 });

@@ -17,6 +17,8 @@ interface ContentCardProps {
   contentClassName?: string;
   onPress?: () => void;
   accessibilityLabel?: string;
+  /** Announced by screen readers. */
+  isSelected?: boolean;
 }
 
 export function ContentCard({
@@ -24,6 +26,7 @@ export function ContentCard({
   contentClassName = 'gap-3 p-4',
   onPress,
   accessibilityLabel,
+  isSelected,
 }: ContentCardProps): ReactElement {
   const content = <View className={contentClassName}>{children}</View>;
   return (
@@ -33,6 +36,7 @@ export function ContentCard({
           borderless
           accessibilityRole="button"
           accessibilityLabel={accessibilityLabel}
+          accessibilityState={{ selected: isSelected }}
           style={{ borderRadius: CARD_RADIUS }}
           onPress={() => onPress()}
         >

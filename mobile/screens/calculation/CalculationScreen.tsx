@@ -24,7 +24,7 @@ export function CalculationScreen({ route }: StackScreenProps<'Calculation'>): R
   if (!query.data) return <SurveyPlaceholder query={query} />;
 
   const { survey } = query.data;
-  const { calculation, error, warnings } = query.data.result;
+  const { calculation, meanDraft, error, warnings } = query.data.result;
   const lightReadings = calculation?.light?.readings;
   return (
     <Screen title="Calculation" subtitle={formatSurveyName(survey)}>
@@ -41,7 +41,7 @@ export function CalculationScreen({ route }: StackScreenProps<'Calculation'>): R
             </AppText>
           </ContentCard>
         )}
-        <WarningList warnings={warnings} />
+        {meanDraft !== null && <WarningList warnings={warnings} />}
         <DraftsSection survey={survey} lightDrafts={lightReadings} />
         {calculation && (
           <DisplacementSection calculation={calculation} loadCondition={survey.loadCondition} />

@@ -1,6 +1,5 @@
 import { createEmptySurveyFields } from '@bargemark/domain';
 import { useNavigation } from '@react-navigation/native';
-import isDeepEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -28,8 +27,9 @@ export function SurveyListScreen(): ReactElement {
   const navigation = useNavigation();
   const { clock, cryptography } = useDevice();
   const { member, organization } = useMembership();
-  const { query, filters, changeFilters, loadNextPage } = useSurveyList();
+  const { query, filters, isFiltered, changeFilters, loadNextPage } = useSurveyList();
   const refreshProps = usePullToRefresh();
+  const canFilter = isFiltered || query.data?.length !== 0;
 
   function handleNewSurvey(): void {
     // A double tap would otherwise open two editors, each with its own id.
@@ -53,20 +53,21 @@ export function SurveyListScreen(): ReactElement {
               selectedFilter={filters.statusFilter}
               onSelect={(statusFilter) => changeFilters({ statusFilter })}
             />
-            <SearchField
-              placeholder="Barge, client or number"
-              value={filters.searchText}
-              onChange={(searchText) => changeFilters({ searchText })}
-            />
-            <FilterBar filters={filters} onChange={changeFilters} />
+            {canFilter && (
+              <>
+                <SearchField
+                  placeholder="Barge, client or number"
+                  value={filters.searchText}
+                  onChange={(searchText) => changeFilters({ searchText })}
+                />
+                <FilterBar filters={filters} onChange={changeFilters} />
+              </>
+            )}
           </View>
         }
         ListEmptyComponent={
           query.data ? (
-            <EmptyList
-              hasFilters={!isDeepEqual(filters, NO_FILTERS)}
-              onClearFilters={() => changeFilters(NO_FILTERS)}
-            />
+            <EmptyList hasFilters={isFiltered} onClearFilters={() => changeFilters(NO_FILTERS)} />
           ) : (
             <QueryState query={query} />
           )

@@ -12,6 +12,9 @@ import { Section } from '../../../components/ui/Section';
 import { BLANK_VALUE, DRAFT_LABELS } from '../../../constants/labels';
 import { getConditionColumns } from '../../../utils/calculationLines';
 
+// A draft is short, so the longest label fits on one line.
+const COLUMN_WEIGHTS = [0.6, 0.6];
+
 interface DraftsSectionProps {
   survey: Survey;
   lightDrafts?: Drafts;
@@ -27,6 +30,7 @@ export function DraftsSection({ survey, lightDrafts }: DraftsSectionProps): Reac
     <Section title="Drafts">
       <FigureTable
         columns={columns.map(({ label }) => label)}
+        columnWeights={COLUMN_WEIGHTS}
         rows={DRAFT_FIELDS.map((field) => ({
           label: `${DRAFT_LABELS[field]}, m`,
           values: columns.map(({ source }) => formatDraft(source[field])),

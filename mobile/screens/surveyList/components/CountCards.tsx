@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { ContentCard } from '../../../components/ui/ContentCard';
 import { Icon } from '../../../components/ui/Icon';
+import { BLANK_VALUE } from '../../../constants/labels';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useMember } from '../../../hooks/useServices';
 import { countSurveys } from '../../../services/surveys/surveyList';
@@ -27,7 +28,7 @@ interface CountCardsProps {
 }
 
 function CountCard({ label, statusFilter, isSelected, onPress }: CountCardProps): ReactElement {
-  const { data: surveyCount = 0 } = useDatabaseQuery(['surveyCount', statusFilter], (reader) =>
+  const { data: surveyCount } = useDatabaseQuery(['surveyCount', statusFilter], (reader) =>
     countSurveys(reader, getFilteredStatuses(statusFilter)),
   );
   const { icon, tone } = STATUS_FILTER_STYLES[statusFilter];
@@ -35,13 +36,14 @@ function CountCard({ label, statusFilter, isSelected, onPress }: CountCardProps)
     <View className="flex-1">
       <ContentCard
         contentClassName={`rounded-xl border-2 p-2.5 ${isSelected ? 'border-primary' : 'border-surface'}`}
-        accessibilityLabel={`${label}: ${surveyCount}`}
+        accessibilityLabel={`${label}: ${surveyCount ?? 'counting'}`}
+        isSelected={isSelected}
         onPress={onPress}
       >
         <View className="flex-row items-center gap-2">
           <Icon name={icon} color={tone} />
           <AppText variant="title" className="flex-1" numberOfLines={1} adjustsFontSizeToFit>
-            {formatNumber(surveyCount, 0)}
+            {surveyCount === undefined ? BLANK_VALUE : formatNumber(surveyCount, 0)}
           </AppText>
         </View>
         <AppText variant="detail" color="muted" numberOfLines={1} adjustsFontSizeToFit>

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import isDeepEqual from 'fast-deep-equal';
 import { useDeferredValue, useState } from 'react';
 
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
@@ -27,6 +28,8 @@ export const NO_FILTERS: ListFilters = {
 interface SurveyList {
   query: UseQueryResult<LocalSurvey[]>;
   filters: ListFilters;
+  /** Also true while `query` still holds the rows of filters that were just cleared. */
+  isFiltered: boolean;
   changeFilters: (changes: Partial<ListFilters>) => void;
   loadNextPage: () => void;
 }
@@ -37,7 +40,8 @@ export function useSurveyList(): SurveyList {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const isFocused = useIsFocused();
 
-  const { statusFilter, ...otherFilters } = useDeferredValue(filters);
+  const appliedFilters = useDeferredValue(filters);
+  const { statusFilter, ...otherFilters } = appliedFilters;
   const filter = { ...otherFilters, statuses: statusFilter && getFilteredStatuses(statusFilter) };
   const query = useDatabaseQuery(
     ['surveyList', filter, limit],
@@ -51,6 +55,7 @@ export function useSurveyList(): SurveyList {
   return {
     query,
     filters,
+    isFiltered: query.isPlaceholderData || !isDeepEqual(appliedFilters, NO_FILTERS),
     changeFilters: (changes) => {
       setFilters((current) => ({ ...current, ...changes }));
       setLimit(PAGE_SIZE);

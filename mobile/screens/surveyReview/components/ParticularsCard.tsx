@@ -7,7 +7,7 @@ import { ValueRow } from '../../../components/ui/ValueRow';
 import { BLANK_VALUE } from '../../../constants/labels';
 import type { SurveyDetails } from '../../../services/surveys/surveyDetails';
 import { formatDate } from '../../../utils/formatDate';
-import { formatDimensions, formatPosition } from '../../../utils/formatSurvey';
+import { formatDimensions, formatPosition, formatSurveyName } from '../../../utils/formatSurvey';
 import { joinDetails } from '../../../utils/formatText';
 
 interface ParticularsCardProps {
@@ -27,6 +27,7 @@ export function ParticularsCard({ details }: ParticularsCardProps): ReactElement
       {survey.lat !== null && survey.lng !== null && (
         <ValueRow label="Position" value={formatPosition(survey.lat, survey.lng)} />
       )}
+      <ValueRow label="Barge" value={formatSurveyName(survey)} />
       <ValueRow
         label="Barge size"
         value={formatDimensions(result.calculation?.dimensions ?? survey)}
