@@ -37,4 +37,8 @@ export async function signIn(page: Page, login: TestLogin): Promise<void> {
   await enterText(page, 'Password', TEST_PASSWORD);
   await pressButton(page, 'Sign in');
   await page.getByText('Synced', { exact: true }).first().waitFor();
+  await page
+    .getByRole('button', { name: /: counting$/ })
+    .first()
+    .waitFor({ state: 'detached' });
 }

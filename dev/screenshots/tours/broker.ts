@@ -21,8 +21,10 @@ export async function runTour({ page, captureScreen }: TourContext): Promise<voi
   await captureScreen('survey-list');
 
   await openSurvey(page, /\d t.*Submitted/);
+  await page.getByText('Waiting for you').waitFor();
   await captureScreen('review');
   await pressButton(page, /Readings and calculation/);
+  await page.getByText('Loaded displacement').waitFor();
   await captureScreen('calculation');
   await page.getByText('Loaded displacement').scrollIntoViewIfNeeded();
   await captureScreen('calculation-end');
@@ -38,10 +40,11 @@ export async function runTour({ page, captureScreen }: TourContext): Promise<voi
   await enterText(page, 'Comment', 'The aft starboard draft does not match the photo.');
   await captureScreen('send-back');
   await pressButton(page, 'Return to Surveyor');
-  await page.getByText('Survey returned').waitFor();
-  await captureScreen('review-returned');
+  await page.getByText('Submission', { exact: true }).waitFor();
   await page.getByText('Survey returned').waitFor({ state: 'hidden' });
+  await captureScreen('review-returned');
   await pressButton(page, 'Back');
   await pressButton(page, 'Sync: Pending');
+  await page.getByText('Waiting to upload').waitFor();
   await captureScreen('sync-offline');
 }

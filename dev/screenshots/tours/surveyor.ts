@@ -36,6 +36,7 @@ export async function runTour({ page, captureScreen }: TourContext): Promise<voi
   await page.getByText('Link suggested').waitFor();
   await captureScreen('light-survey-suggestion');
   await pressButton(page, /^Light survey/);
+  await page.getByText(/^Suggested ·/).waitFor();
   await captureScreen('light-survey-picker');
   await pressButton(page, /Suggested ·/);
 

@@ -50,12 +50,15 @@ export async function runTour({ page, captureScreen }: TourContext): Promise<voi
   await refuseUploads(page, surveys);
   await page.context().setOffline(false);
   await pressButton(page, 'Sync now');
-  await page.getByText('Online', { exact: true }).waitFor();
+  for (const text of ['Errors', 'Conflicts', 'Online']) {
+    await page.getByText(text, { exact: true }).waitFor();
+  }
   await captureScreen('problems');
   await pressButton(page, 'Discard');
   await captureScreen('discard');
   await pressButton(page, 'Cancel');
 
   await pressButton(page, /another phone/);
+  await page.getByText('What differs').waitFor();
   await captureScreen('conflict');
 }
