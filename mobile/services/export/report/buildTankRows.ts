@@ -1,5 +1,7 @@
 import { getTankKey, type TankSounding } from '@bargemark/domain';
 
+import { getTankName } from '../../../utils/formatSurvey';
+
 import type { ReportTankRow } from './reportTypes';
 
 /** Pairs the tanks of each condition by name. Every tank appears once, even if names repeat. */
@@ -14,7 +16,7 @@ export function buildTankRows(tanksByCondition: TankSounding[][]): ReportTankRow
 
       const rowKey = `${occurrenceCount} ${tankKey}`;
       const row = rowsByKey.get(rowKey) ?? {
-        name: tank.tankName.trim() || 'Unnamed tank',
+        name: getTankName(tank),
         soundings: tanksByCondition.map(() => null),
       };
       row.soundings[conditionIndex] = tank;
