@@ -57,17 +57,17 @@ export function aggregateActivity(
     groupBy === 'status' ? sql`true` : sql`status NOT IN (${join([...UNTOTALLED_STATUSES])})`;
 
   function sumTonnes(condition: Sql): Sql {
-    return sql`coalesce(sum(cargo_tonnes) FILTER (WHERE ${addsTonnes} AND ${condition}), 0)`;
+    return sql`coalesce(sum(cargo_tonnes) FILTER (WHERE ${condition} AND ${addsTonnes}), 0)`;
   }
 
   return queryRows(
     database,
     sql`
       SELECT ${key} AS "groupKey", ${label} AS "groupLabel",
-        "surveyCount", "totalTonnes", "loadingTonnes", "dischargeTonnes", "approvedTonnes"
+        "surveyCount", "loadingTonnes" + "dischargeTonnes" AS "totalTonnes",
+        "loadingTonnes", "dischargeTonnes", "approvedTonnes"
       FROM (
         SELECT ${value} AS grouped, count(*) AS "surveyCount",
-          ${sumTonnes(sql`true`)} AS "totalTonnes",
           ${sumTonnes(sql`type = 'loading'`)} AS "loadingTonnes",
           ${sumTonnes(sql`type = 'discharge'`)} AS "dischargeTonnes",
           ${sumTonnes(sql`status = 'approved'`)} AS "approvedTonnes"
