@@ -109,6 +109,19 @@ describe('recoverPendingPhotos', () => {
     expect(images.map(decodeImage)).toMatchObject([{ format: 'jpeg' }]);
   });
 
+  test('cancels the camera request that the destroyed activity left open', async () => {
+    ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+    let request;
+    await new Promise((onLaunch) => {
+      ImagePicker.launchCameraAsync.mockImplementation(() => new Promise(() => onLaunch()));
+      request = photoPicker.takePhoto();
+    });
+
+    await photoPicker.recoverPendingPhotos();
+
+    expect(await request).toEqual({ status: 'cancelled' });
+  });
+
   test.each([
     ['absent', null],
     ['cancelled', CANCELLED_RESULT],

@@ -20,7 +20,16 @@ async function encodeAssets(assets: ImagePicker.ImagePickerAsset[]): Promise<Uin
   return images;
 }
 
-async function convertResult(result: ImagePicker.ImagePickerResult): Promise<PhotoPickerResult> {
+// If Android destroys the activity but keeps the process, the picker's promise never settles.
+let cancelOpenPicker: (() => void) | undefined;
+
+async function awaitPicker(
+  launch: Promise<ImagePicker.ImagePickerResult>,
+): Promise<PhotoPickerResult> {
+  const result = await new Promise<ImagePicker.ImagePickerResult>((resolve, reject) => {
+    cancelOpenPicker = () => resolve({ canceled: true, assets: null });
+    launch.then(resolve, reject);
+  });
   if (result.canceled) return { status: 'cancelled' };
   return { status: 'picked', images: await encodeAssets(result.assets) };
 }
@@ -30,7 +39,7 @@ export const photoPicker: PhotoPicker = {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) return { status: 'denied' };
     try {
-      return await convertResult(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+      return await awaitPicker(ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
     } catch (error) {
       // Before Android 10, the launch itself also asks for the storage permission.
       if (getErrorCode(error) === 'ERR_USER_REJECTED_PERMISSIONS') return { status: 'denied' };
@@ -39,9 +48,9 @@ export const photoPicker: PhotoPicker = {
   },
 
   // The system's photo picker needs no permission.
-  pickPhotos: async (maxCount) =>
-    convertResult(
-      await ImagePicker.launchImageLibraryAsync({
+  pickPhotos: (maxCount) =>
+    awaitPicker(
+      ImagePicker.launchImageLibraryAsync({
         mediaTypes: 'images',
         allowsMultipleSelection: true,
         selectionLimit: maxCount,
@@ -49,6 +58,7 @@ export const photoPicker: PhotoPicker = {
     ),
 
   recoverPendingPhotos: async () => {
+    cancelOpenPicker?.();
     const result = await ImagePicker.getPendingResultAsync();
     return result && 'assets' in result && result.assets ? encodeAssets(result.assets) : [];
   },
