@@ -1,8 +1,7 @@
 import { listConflictCopies } from '@bargemark/mobile/core/database/conflictCopies';
 import type { LocationResult } from '@bargemark/mobile/core/device/location';
 import { AUTOSAVE_DELAY_MS } from '@bargemark/mobile/services/editor/surveyAutosave';
-import { screen } from '@testing-library/react-native';
-import { setTimeout } from 'node:timers/promises';
+import { screen, waitFor } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getMemberContext, launchAppAs } from '../support/app';
@@ -31,11 +30,17 @@ function failSurveyWrites() {
   );
 }
 
-/** On a phone, SQLite answers from another thread, so screens render while a read is under way. */
-function deferDatabaseReads() {
+/** Delays the reads after the next write, as a phone's SQLite does, until the result is called. */
+function holdReadsAfterWrite() {
   const { database } = getMemberContext();
-  const { read } = database;
-  database.read = (operation) => setTimeout().then(() => read(operation));
+  const { read, write } = database;
+  let releaseReads!: () => void;
+  const release = new Promise<void>((resolve) => (releaseReads = resolve));
+  database.write = (writeOperation) => {
+    database.read = (operation) => release.then(() => read(operation));
+    return write(writeOperation);
+  };
+  return releaseReads;
 }
 
 test('saves after a pause, without reformatting the typed text', async () => {
@@ -131,10 +136,13 @@ test('unsaved input becomes one conflict copy when another phone changes the sur
 
 test('the signature screen shows a change that was saved just before it opened', async () => {
   await openServerSurvey();
-  deferDatabaseReads();
   await enterDrafts('1.6');
+  await getMemberContext().sync.syncAllItems();
+  const releaseReads = holdReadsAfterWrite();
 
   await pressButton('Sign and Submit');
+  await waitFor(() => expect(screen.queryByLabelText('Forward port')).not.toBeOnTheScreen());
+  releaseReads();
 
   await screen.findByText('You are signing for');
   expect(screen.getByText('1,100.00 t')).toBeOnTheScreen();
