@@ -1,8 +1,11 @@
+import { buildJpeg } from '@bargemark/dev/fakes/buildJpeg';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { openTab } from '../support/accountActions';
 import { getMemberContext, launchAppAs } from '../support/app';
 import { enterDrafts, readLocalSurveys, startSurvey } from '../support/editorActions';
-import { createFirm, fetchServerSurveys, type Firm } from '../support/firm';
+import { createFirm, createServerSurvey, fetchServerSurveys, type Firm } from '../support/firm';
+import { waitForMail } from '../support/server/testControl';
 import type { TestDevice } from '../support/testDevice';
 import { pressButton, signWithButton } from '../support/userActions';
 
@@ -36,6 +39,49 @@ test('check 3: a draft outside the table is named, and Submit is disabled', asyn
   expect(screen.getByText(/^Draft outside table range/)).toBeOnTheScreen();
   await pressButton('Back');
   expect(await screen.findByRole('button', { name: 'Sign and Submit' })).toBeDisabled();
+});
+
+test('check 4: a survey with 10 photos refuses another with "Limit 10 photos"', async () => {
+  const firm = await createFirm();
+  await createServerSurvey(firm, 'draft');
+  const device = await launchAppAs(firm.surveyor);
+  device.connectivity.setOnline(false);
+  const images = Array.from({ length: 10 }, (_, index) => buildJpeg(index));
+  device.photoPicker.setNextResult({ status: 'picked', images });
+
+  await pressButton(/RB 204/);
+  await pressButton(/^Photos/);
+  await pressButton('Gallery');
+
+  expect(await screen.findByText('Limit 10 photos')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByLabelText('Adding photos')).not.toBeOnTheScreen());
+  expect(screen.getByRole('button', { name: 'Camera' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Gallery' })).toBeDisabled();
+});
+
+test('check 5: a survey submitted in airplane mode syncs later and notifies the broker', async () => {
+  const firm = await createFirm();
+  const device = await launchAppAs(firm.surveyor);
+  device.connectivity.setOnline(false);
+
+  await startSurvey();
+  await enterDrafts('1.5');
+  await signWithButton('Sign and Submit');
+
+  expect(await screen.findAllByText('Submitted')).not.toHaveLength(0);
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  expect(await fetchServerSurveys(firm)).toEqual([]);
+
+  device.connectivity.setOnline(true);
+
+  expect(await screen.findByText('Synced')).toBeOnTheScreen();
+  const mail = await waitForMail(firm.broker.email, /submitted for your review/);
+  expect(mail.text).toContain('1,000.00 t');
+  await launchAppAs(firm.broker);
+  await openTab('Notifications');
+  expect(
+    await screen.findByLabelText(/Unread · Submitted by Sam Surveyor · RB 204/),
+  ).toBeOnTheScreen();
 });
 
 test('check 12: without location permission, "Location off" shows and saving works', async () => {
