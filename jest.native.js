@@ -16,6 +16,18 @@ const TRANSFORMED_PACKAGES = [
   'uqr',
 ];
 
+// These files have no Flow and need no Babel plugin, and SWC transforms them much faster.
+const WORKSPACE_FILE_PATTERN = '^(?!.*/node_modules/).+\\.tsx?$';
+const PREBUILT_FILE_PATTERN =
+  '/node_modules/(@react-navigation/[^/]+|react-native-(paper|reanimated|screens|svg))/lib/.+\\.js$';
+const SWC_OPTIONS = {
+  jsc: {
+    target: 'es2022',
+    parser: { syntax: 'typescript', tsx: true },
+    transform: { react: { runtime: 'automatic' } },
+  },
+};
+
 /** Returns the settings of a Jest project that renders the app on `platform`: ios or android. */
 function createNativeConfig(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -24,6 +36,8 @@ function createNativeConfig(platform) {
   return {
     preset: `jest-expo/${platform}`,
     transform: {
+      [PREBUILT_FILE_PATTERN]: ['@swc/jest', SWC_OPTIONS],
+      [WORKSPACE_FILE_PATTERN]: ['@swc/jest', SWC_OPTIONS],
       [SOURCE_FILE_PATTERN]: [transformer, { ...babelOptions, configFile }],
       // Only Metro compiles the Tailwind style sheet.
       '\\.css$': 'jest-expo/src/preset/assetFileTransformer.js',
@@ -34,6 +48,8 @@ function createNativeConfig(platform) {
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
+    // A global is slow to read inside Jest's sandbox, and React reads these for each element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'String'],
     setupFiles: [path.join(__dirname, 'mobile/jestSetup.js')],
   };
 }

@@ -22,6 +22,9 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
 // Real requests take longer than the default of one second on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
 
+// React's development build captures a stack for each element, 100 frames deep under Jest.
+Error.stackTraceLimit = 10;
+
 beforeEach(() => {
   // Sync updates the screens whenever a response arrives, which no act() scope can enclose.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
