@@ -23,7 +23,7 @@ export function fitsPasswordByteLimit(password: string): boolean {
   return new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES;
 }
 
-export const newPasswordSchema = createTextSchema(MAX_PASSWORD_BYTES)
+const newPasswordSchema = createTextSchema(MAX_PASSWORD_BYTES)
   .required()
   // yup's own `min` counts UTF-16 code units, of which an emoji has two.
   .test({

@@ -55,7 +55,7 @@ export function testText(isValid: (text: string) => boolean): (value: unknown) =
 }
 
 /** Adapts `convert` to a yup transform that leaves values of other types unchanged. */
-export function transformText(convert: (text: string) => string): (value: unknown) => unknown {
+function transformText(convert: (text: string) => string): (value: unknown) => unknown {
   return (value) => (typeof value === 'string' ? convert(value) : value);
 }
 

@@ -2,7 +2,7 @@ import { LIMITS } from '../limits';
 import type { DisplacementRow } from '../types/organization';
 import type { RowField, RowProblem } from '../types/tableImport';
 
-export const MIN_TABLE_ROW_COUNT = 2;
+const MIN_TABLE_ROW_COUNT = 2;
 export const ROW_FIELDS: readonly RowField[] = ['draftM', 'tonnes'];
 
 const MAX_VALUES: Record<RowField, number> = { draftM: LIMITS.lengthM, tonnes: LIMITS.tonnes };
