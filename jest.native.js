@@ -19,7 +19,7 @@ const TRANSFORMED_PACKAGES = [
 // These files have no Flow and need no Babel plugin, and SWC transforms them much faster.
 const WORKSPACE_FILE_PATTERN = '^(?!.*/node_modules/).+\\.tsx?$';
 const PREBUILT_FILE_PATTERN =
-  '/node_modules/(@react-navigation/[^/]+|react-native-(paper|reanimated|screens|svg))/lib/.+\\.js$';
+  '/node_modules/(@react-navigation/[^/]+|react-native-(gesture-handler|paper|reanimated|screens|svg))/lib/.+\\.js$';
 const SWC_OPTIONS = {
   jsc: {
     target: 'es2022',
@@ -38,7 +38,8 @@ function createNativeConfig(platform) {
     transform: {
       [PREBUILT_FILE_PATTERN]: ['@swc/jest', SWC_OPTIONS],
       [WORKSPACE_FILE_PATTERN]: ['@swc/jest', SWC_OPTIONS],
-      [SOURCE_FILE_PATTERN]: [transformer, { ...babelOptions, configFile }],
+      // The remaining packages. Their inline source maps would be read again for each test file.
+      [SOURCE_FILE_PATTERN]: [transformer, { ...babelOptions, configFile, sourceMaps: false }],
       // Only Metro compiles the Tailwind style sheet.
       '\\.css$': 'jest-expo/src/preset/assetFileTransformer.js',
     },
