@@ -10,7 +10,7 @@ interface SyncProblemNoticeProps {
   recordId: string;
 }
 
-/** Shows the refusal and the conflict copy of one record, if it has any. */
+/** Shows the refusal and the conflict copy of one record, where they exist. */
 export function SyncProblemNotice({ recordId }: SyncProblemNoticeProps): ReactElement {
   const navigation = useNavigation();
   const summary = useSyncSummary();
