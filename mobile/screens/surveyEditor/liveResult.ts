@@ -5,12 +5,9 @@ import {
   type SurveyWarning,
 } from '@bargemark/domain';
 
-import {
-  dropMissingReferences,
-  type ParsedSurvey,
-  type TypedField,
-} from '../../services/editor/surveyForm';
+import { type ParsedSurvey, type TypedField } from '../../services/editor/surveyForm';
 import { getTankLabel, parseTankValues, type TankValues } from '../../services/editor/tankForm';
+import { dropMissingReferences } from '../../services/surveys/dropMissingReferences';
 import { describeErrorBody } from '../../utils/describeError';
 import { formatMainFigure } from '../../utils/formatSurvey';
 import { joinList } from '../../utils/formatText';

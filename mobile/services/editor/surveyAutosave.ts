@@ -7,16 +7,12 @@ import { findRecord } from '../../core/database/records';
 import type { Unsubscribe } from '../../core/device/system';
 import { hasErrorCode } from '../../core/http/errors';
 import type { MemberContext } from '../memberContext';
+import { dropMissingReferences } from '../surveys/dropMissingReferences';
 import { deleteDraft, saveSurvey } from '../surveys/surveyCommands';
 import { getSurveyReferences } from '../surveys/surveyQueries';
 import { createStaleRevisionError, hasSameFields } from '../surveys/surveyRevision';
 
-import {
-  dropMissingReferences,
-  formatSurveyValues,
-  parseSurveyValues,
-  type SurveyValues,
-} from './surveyForm';
+import { formatSurveyValues, parseSurveyValues, type SurveyValues } from './surveyForm';
 
 export const AUTOSAVE_DELAY_MS = 1_000;
 

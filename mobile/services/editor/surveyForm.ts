@@ -1,4 +1,4 @@
-import { DRAFT_FIELDS, type SurveyFields, type SurveyReferences } from '@bargemark/domain';
+import { DRAFT_FIELDS, type SurveyFields } from '@bargemark/domain';
 
 import type { ReferenceIds } from '../surveys/surveyQueries';
 
@@ -76,18 +76,5 @@ export function formatSurveyValues(fields: SurveyFields, typedValues?: SurveyVal
         typedValues?.tanks.find(({ id }) => id === tank.id),
       ),
     ),
-  };
-}
-
-/** Returns `fields` without the ids of deleted records, which the server would refuse. */
-export function dropMissingReferences(
-  fields: SurveyFields,
-  { client, barge, linkedSurvey }: SurveyReferences,
-): SurveyFields {
-  return {
-    ...fields,
-    clientId: client?.id ?? null,
-    bargeId: barge?.id ?? null,
-    linkedSurveyId: linkedSurvey?.id ?? null,
   };
 }

@@ -6,6 +6,7 @@ import { getPullState } from '../../core/database/pullState';
 import { findRecord } from '../../core/database/records';
 import type { SyncContext } from '../memberContext';
 
+import { dropMissingReferences } from './dropMissingReferences';
 import { queueSurveyCommand } from './queueSurveyCommand';
 import { getSurveyReferences } from './surveyQueries';
 
@@ -24,7 +25,7 @@ export async function recoverFields(
     throw new DomainError('service_unavailable', `survey ${surveyId} needs a finished full pull`);
   }
 
-  const { client, barge, linkedSurvey } = await getSurveyReferences(transaction, surveyId, fields);
+  const references = await getSurveyReferences(transaction, surveyId, fields);
   const storedSurvey = await findRecord(transaction, 'survey', surveyId);
   const availablePhotos = [
     ...(storedSurvey?.photos ?? []),
@@ -34,10 +35,7 @@ export async function recoverFields(
   await queueSurveyCommand(transaction, context, surveyId, {
     kind: 'survey.save',
     payload: {
-      ...fields,
-      clientId: client?.id ?? null,
-      bargeId: barge?.id ?? null,
-      linkedSurveyId: linkedSurvey?.id ?? null,
+      ...dropMissingReferences(fields, references),
       photos: fields.photos.filter((photo) => availablePhotos.some(({ id }) => id === photo.id)),
     },
   });
