@@ -6,6 +6,7 @@ import {
 } from '@bargemark/mobile/services/editor/surveyForm';
 import { applyConflictCopy } from '@bargemark/mobile/services/sync/conflicts';
 import { correctRefusedSurvey } from '@bargemark/mobile/services/sync/refusals';
+import { deleteSyncedRecords } from '@bargemark/mobile/services/sync/reset';
 import { randomUUID } from 'node:crypto';
 
 import { createFirm, createServerSurvey, type Firm } from '../support/firm';
@@ -171,4 +172,23 @@ test('makes no conflict copy of a position that arrives after submission', async
   await editor.saveChanges();
 
   expect(await phone.listConflictCopies()).toEqual([]);
+});
+
+test('keeps the client and barge that a full pull has not delivered yet', async () => {
+  const { memberId } = phone.context;
+  const editor = openEditor();
+  editor.enterValues({ fwdP: '1.6' });
+  await editor.saveForm();
+  await phone.context.database.write((transaction) =>
+    deleteSyncedRecords(transaction, { memberId, isRestored: false, keptIds: [memberId] }),
+  );
+
+  editor.enterValues({ fwdP: '1.7' });
+  await editor.saveForm();
+
+  expect(await phone.findSurvey(survey.id)).toMatchObject({
+    fwdP: 1.7,
+    clientId: firm.clientId,
+    bargeId: firm.bargeId,
+  });
 });

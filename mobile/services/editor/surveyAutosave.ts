@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import isDeepEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { getPullState } from '../../core/database/pullState';
 import { findRecord } from '../../core/database/records';
 import type { Unsubscribe } from '../../core/device/system';
 import { hasErrorCode } from '../../core/http/errors';
@@ -111,10 +112,11 @@ export function createSurveyAutosave(
   async function writeForm(): Promise<Survey> {
     const [writtenValues, writtenPosition] = [values, unsavedPosition];
     const input = { ...completeFields(parseSurveyValues(values).fields), ...writtenPosition };
-    const references = await database.read((reader) =>
-      getSurveyReferences(reader, surveyId, input),
+    const [references, { completedAt }] = await database.read((reader) =>
+      Promise.all([getSurveyReferences(reader, surveyId, input), getPullState(reader)]),
     );
-    const fields = dropMissingReferences(input, references);
+    // Until a full pull ends, a record that is missing here may still exist on the server.
+    const fields = completedAt === null ? input : dropMissingReferences(input, references);
 
     if (!displayedSurvey || !hasSameFields(fields, displayedSurvey)) {
       try {
